@@ -36,8 +36,8 @@ function parsePublicKey({ algorithm, subjectPublicKey }: pkijs.PublicKeyInfo): P
     const curveOid = parameters.getValue();
     const curve = findCurveByOid(curveOid);
     if (!curve) throw new AppError('unsupportedCard', `Unsupported curve ${curveOid}`);
-    curve.ecdsa.Point.fromBytes(keyBytes); // Throws if the point is not on the curve.
-    return { type: 'ec', curveOid, point: keyBytes };
+    // Rejects a point that is not on the curve, and returns the uncompressed form.
+    return { type: 'ec', curveOid, point: curve.ecdsa.Point.fromBytes(keyBytes).toBytes(false) };
   }
 
   throw new AppError('unsupportedCard', `Unsupported key algorithm ${algorithm.algorithmId}`);
@@ -72,7 +72,8 @@ function isCa(certificate: pkijs.Certificate): boolean {
  */
 export function parseCertificate(bytes: Uint8Array): Certificate {
   try {
-    const { offset: length, result } = asn1js.fromBER(bytes);
+    // This runs while the card is held, so only the extensions that the app uses are decoded.
+    const { offset: length, result } = asn1js.fromBER(bytes, { parseEmbedded: false });
     if (length === -1) throw new AppError('unsupportedCard', `Invalid DER: ${result.error}`);
     const certificate = new pkijs.Certificate({ schema: result });
 

@@ -9,6 +9,7 @@ import { base64 } from '@scure/base';
 import * as asn1js from 'asn1js';
 import * as pkijs from 'pkijs';
 
+import { encodeBlock } from '@/core/cms/der';
 import { OID } from '@/core/cms/oids';
 
 import { INTERMEDIATE_KEY, ROOT_KEY, RSA_SIGNING_KEY, signDigest, type TestKey } from './testKeys';
@@ -81,10 +82,6 @@ function createSequence(...value: asn1js.BaseBlock[]) {
 
 function createOid(value: string) {
   return new asn1js.ObjectIdentifier({ value });
-}
-
-function encodeBlock(block: asn1js.BaseBlock): Uint8Array {
-  return new Uint8Array(block.toBER());
 }
 
 function createName(attributes: NameAttributes) {
