@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 
 import { concatBytes } from '@noble/hashes/utils.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCertificate } from '@/core/cms/certificate';
 import { CURVES } from '@/core/cms/curves';
