@@ -67,8 +67,8 @@ function readUpperLine(text: string): string | undefined {
 
   if (checkDigit === '<' || checkDigit === 'K') {
     // A long number continues in the optional data, and its check digit ends that run.
-    const continuation = optionalField.replace(/[^<](?=<|$)/, correctDigits);
-    return `${header}${number}<${continuation}`;
+    if (!/^[^<]{2,}</.test(optionalField)) return undefined;
+    return `${header}${number}<${optionalField.replace(/[^<](?=<)/, correctDigits)}`;
   }
   // A number has no filler inside it, so a K that follows one is a filler too.
   const paddedNumber = number.replace(/<[<K]*$/, '').padEnd(DOCUMENT_NUMBER_LENGTH, '<');

@@ -21,6 +21,9 @@ export async function saveDocument(
 ): Promise<void> {
   const journalKey = JOURNAL_KEY_PREFIX + outputFileName;
   const outputUri = files.getUri('documents', outputFileName);
+  // A journal record that stays behind has no effect, and the next start removes it.
+  const removeJournalRecord = () => keyValueStore.removeItem(journalKey).catch(() => undefined);
+
   let currentUri = temporaryUri;
   try {
     await keyValueStore.setItem(journalKey, serializeRecord({ temporaryUri, document }));
@@ -29,11 +32,10 @@ export async function saveDocument(
     await keyValueStore.setItem(HISTORY_KEY_PREFIX + outputFileName, serializeRecord(document));
   } catch (error) {
     await files.delete(currentUri);
+    await removeJournalRecord();
     throw error;
-  } finally {
-    // A journal record that stays behind has no effect, and the next start removes it.
-    await keyValueStore.removeItem(journalKey).catch(() => undefined);
   }
+  await removeJournalRecord();
 }
 
 export async function listPendingSaves({ keyValueStore }: HistoryStorage): Promise<PendingSave[]> {
