@@ -10,8 +10,6 @@ export const DEFAULT_PLACEMENT: Placement = {
 };
 
 const CORNER_MARGIN = 24;
-/** Keeps room for the box on a page that is smaller than the margins. */
-const MAX_MARGIN_RATIO = 0.1;
 
 function clampValue(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(value, max));
@@ -26,18 +24,16 @@ export function resolvePageNumber(page: PageSelector, pageCount: number): number
 
 /**
  * Returns the box in display space, always inside the page. On a page too small for it, the box
- * shrinks and keeps its aspect ratio.
+ * and its margin shrink by the same factor.
  */
 export function resolveSignatureBox(placement: Placement, pageSize: Size): Rectangle {
-  const margin =
-    placement.mode === 'corner'
-      ? Math.min(CORNER_MARGIN, Math.min(pageSize.width, pageSize.height) * MAX_MARGIN_RATIO)
-      : 0;
+  const fullMargin = placement.mode === 'corner' ? CORNER_MARGIN : 0;
   const scale = Math.min(
     1,
-    (pageSize.width - 2 * margin) / placement.width,
-    (pageSize.height - 2 * margin) / placement.height,
+    pageSize.width / (placement.width + 2 * fullMargin),
+    pageSize.height / (placement.height + 2 * fullMargin),
   );
+  const margin = fullMargin * scale;
   const width = placement.width * scale;
   const height = placement.height * scale;
   const maxX = pageSize.width - margin - width;

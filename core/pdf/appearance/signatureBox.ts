@@ -1,0 +1,157 @@
+import {
+  PDFName,
+  PDFNumber,
+  type PDFHexString,
+  PDFOperator,
+  PDFOperatorNames as Operator,
+  type PDFRef,
+} from 'pdf-lib/cjs/core';
+
+import { encodeLatin1 } from '../bytes';
+import type { Matrix, PageGeometry } from '../pageGeometry';
+import type { Rectangle, Size } from '../types';
+import { roundNumber, type SerializedObject, serializeStream } from '../writer/objects';
+import {
+  CAP_HEIGHT,
+  COMBINING_ACUTE,
+  encodeText,
+  getAcuteOffset,
+  measureText,
+  toDrawableText,
+} from './font';
+import { fitText, LINE_HEIGHT } from './textLayout';
+
+/** The box is drawn at this height and scaled to its rectangle. */
+const BOX_HEIGHT = 60;
+const BORDER_WIDTH = 0.5;
+const BAR_WIDTH = 3;
+const TEXT_LEFT = 11;
+const TEXT_RIGHT_PADDING = 8;
+const GRAY = { background: 1, border: 0.65, ink: 0.05, label: 0.35 };
+
+const FONT_KEY = 'F1';
+const COLOR_SPACE_KEY = 'Gray';
+/** A calibrated colour space is valid in PDF/A with any output intent; a device one is not. */
+const COLOR_SPACE = ['CalGray', { WhitePoint: [0.9505, 1, 1.089], Gamma: 2.2 }];
+
+export interface SignatureBoxContent {
+  heading: string;
+  signerName: string;
+  /** The date and time, formatted for display. */
+  signingTime: string;
+}
+
+const TEXT_ROWS = [
+  { key: 'heading', bottom: 44, height: 10, maxFontSize: 7.5, gray: GRAY.label },
+  { key: 'signerName', bottom: 17, height: 26, maxFontSize: 13, gray: GRAY.ink },
+  { key: 'signingTime', bottom: 6, height: 10, maxFontSize: 7.5, gray: GRAY.label },
+] as const;
+
+export interface AppearancePlan {
+  reference: PDFRef;
+  fontReference: PDFRef;
+  /** The width of the drawing, whose height is BOX_HEIGHT. */
+  width: number;
+  matrix: Matrix;
+}
+
+/** The matrix undoes the page's rotation and unit, so the box is upright for the reader. */
+export function planAppearance(
+  references: Pick<AppearancePlan, 'reference' | 'fontReference'>,
+  { displayToUser: [a, b, c, d] }: PageGeometry,
+  box: Size,
+): AppearancePlan {
+  const scale = box.height / BOX_HEIGHT;
+  const matrix = [a, b, c, d, 0, 0].map((value) => roundNumber(value * scale)) as Matrix;
+  return { ...references, width: roundNumber(box.width / scale), matrix };
+}
+
+function createOperator(name: Operator, ...operands: (number | PDFName | PDFHexString)[]) {
+  const values = operands.map((operand) =>
+    typeof operand === 'number' ? PDFNumber.of(roundNumber(operand)) : operand,
+  );
+  return PDFOperator.of(name, values);
+}
+
+function fillRectangle({ x, y, width, height }: Rectangle, gray: number): PDFOperator[] {
+  return [
+    createOperator(Operator.NonStrokingColor, gray),
+    createOperator(Operator.AppendRectangle, x, y, width, height),
+    createOperator(Operator.FillNonZero),
+  ];
+}
+
+function drawFrame(width: number): PDFOperator[] {
+  const interior = {
+    x: BORDER_WIDTH,
+    y: BORDER_WIDTH,
+    width: width - 2 * BORDER_WIDTH,
+    height: BOX_HEIGHT - 2 * BORDER_WIDTH,
+  };
+  return [
+    ...fillRectangle({ x: 0, y: 0, width, height: BOX_HEIGHT }, GRAY.border),
+    ...fillRectangle(interior, GRAY.background),
+    ...fillRectangle({ x: 0, y: 0, width: BAR_WIDTH, height: BOX_HEIGHT }, GRAY.ink),
+  ];
+}
+
+function showTextAt(text: string, x: number, y: number): PDFOperator[] {
+  return [
+    createOperator(Operator.SetTextMatrix, 1, 0, 0, 1, x, y),
+    createOperator(Operator.ShowText, encodeText(text)),
+  ];
+}
+
+/** A viewer applies no mark positioning of the font, so each combining acute is placed here. */
+function drawLine(line: string, fontSize: number, baseline: number): PDFOperator[] {
+  let x = TEXT_LEFT;
+  return line.split(COMBINING_ACUTE).flatMap((run, index, runs) => {
+    const operators = showTextAt(run, x, baseline);
+    x += measureText(run) * fontSize;
+    if (index === runs.length - 1) return operators;
+
+    const offset = getAcuteOffset(run.slice(-1));
+    const acuteY = baseline + offset.y * fontSize;
+    return [...operators, ...showTextAt(COMBINING_ACUTE, x + offset.x * fontSize, acuteY)];
+  });
+}
+
+function drawRow(row: (typeof TEXT_ROWS)[number], text: string, boxWidth: number): PDFOperator[] {
+  const area = { width: boxWidth - TEXT_LEFT - TEXT_RIGHT_PADDING, height: row.height };
+  const { fontSize, lines } = fitText(toDrawableText(text), area, row.maxFontSize);
+  const lineSpacing = fontSize * LINE_HEIGHT;
+  const textHeight = (lines.length - 1) * lineSpacing + fontSize * CAP_HEIGHT;
+  const firstBaseline = row.bottom + (row.height + textHeight) / 2 - fontSize * CAP_HEIGHT;
+  return [
+    createOperator(Operator.NonStrokingColor, row.gray),
+    createOperator(Operator.SetFontAndSize, PDFName.of(FONT_KEY), fontSize),
+    ...lines.flatMap((line, index) =>
+      drawLine(line, fontSize, firstBaseline - index * lineSpacing),
+    ),
+  ];
+}
+
+/** Returns the widget's normal appearance: an opaque form XObject. */
+export function serializeAppearance(
+  { reference, fontReference, width, matrix }: AppearancePlan,
+  content: SignatureBoxContent,
+): SerializedObject {
+  const operators = [
+    createOperator(Operator.NonStrokingColorspace, PDFName.of(COLOR_SPACE_KEY)),
+    ...drawFrame(width),
+    createOperator(Operator.BeginText),
+    ...TEXT_ROWS.flatMap((row) => drawRow(row, content[row.key], width)),
+    createOperator(Operator.EndText),
+  ];
+  const entries = {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [0, 0, width, BOX_HEIGHT],
+    Matrix: matrix,
+    Resources: {
+      Font: { [FONT_KEY]: fontReference },
+      ColorSpace: { [COLOR_SPACE_KEY]: COLOR_SPACE },
+    },
+  };
+  return serializeStream(reference, entries, encodeLatin1(operators.join('\n')));
+}

@@ -1,0 +1,93 @@
+import { PDFBool, type PDFDict, PDFName, PDFRef } from 'pdf-lib/cjs/core';
+
+import { MAX_FILE_SIZE_BYTES } from '@/constants/limits';
+import { AppError, toAppError } from '@/core/errors';
+
+import { openPageTree, type PageTree } from './pageTree';
+import { doesSignatureForbidChanges, type FormSummary, summarizeForm } from './formFields';
+import { type PdfData, readText } from './reader/fileAccess';
+import { createBudget, createDamagedError } from './reader/limits';
+import { getDictionary, getValue, resolveDictionary } from './reader/lookup';
+import { PdfReader } from './reader/PdfReader';
+import type { ByteSource } from './types';
+
+const PDF_HEADER = '%PDF-';
+
+export interface PdfDocument {
+  data: PdfData;
+  reader: PdfReader;
+  catalog: PDFDict;
+  catalogReference: PDFRef;
+  pageTree: PageTree;
+}
+
+/** Keeps offsets from the file within its bounds, and I/O errors apart from parse errors. */
+function createPdfData(source: ByteSource): PdfData {
+  return {
+    size: source.size,
+    budget: createBudget(),
+    read(offset, length) {
+      if (!Number.isInteger(offset) || offset < 0) {
+        throw createDamagedError(`Invalid file offset ${offset}`);
+      }
+      if (offset >= source.size) return new Uint8Array(0);
+      try {
+        return source.read(offset, Math.min(length, source.size - offset));
+      } catch (error) {
+        throw toAppError(error, 'readFailed');
+      }
+    },
+  };
+}
+
+function openDocument(data: PdfData): PdfDocument {
+  if (readText(data, 0, PDF_HEADER.length) !== PDF_HEADER) {
+    throw new AppError('notPdf', `The file does not start with ${PDF_HEADER}`);
+  }
+  if (data.size > MAX_FILE_SIZE_BYTES) {
+    throw new AppError('tooLarge', `File size ${data.size} exceeds ${MAX_FILE_SIZE_BYTES} bytes`);
+  }
+  const reader = new PdfReader(data);
+  if (reader.xref.isEncrypted) throw new AppError('protected', 'The trailer has /Encrypt');
+
+  const root = reader.xref.rootSection.trailer.get(PDFName.of('Root'));
+  const catalog = resolveDictionary(reader, root);
+  if (!(root instanceof PDFRef) || !catalog) {
+    throw createDamagedError('/Root is not a reference to a dictionary');
+  }
+  return {
+    data,
+    reader,
+    catalog,
+    catalogReference: reader.followReferences(root),
+    pageTree: openPageTree(reader, catalog.get(PDFName.of('Pages'))),
+  };
+}
+
+/** Opens the file for `read`. Objects load lazily, so every parse error is mapped to `damaged` here. */
+export function readDocument<Result>(
+  source: ByteSource,
+  read: (document: PdfDocument) => Result,
+): Result {
+  try {
+    return read(openDocument(createPdfData(source)));
+  } catch (error) {
+    throw toAppError(error, 'damaged');
+  }
+}
+
+/** Throws `dynamicForm` or `certified` if a signature must not be added. */
+export function readSignableForm({ reader, catalog }: PdfDocument): FormSummary {
+  const form = getDictionary(reader, catalog, 'AcroForm');
+  const needsRendering = getValue(reader, catalog, 'NeedsRendering') === PDFBool.True;
+  if (needsRendering && form?.has(PDFName.of('XFA'))) {
+    throw new AppError('dynamicForm', 'The catalog has /NeedsRendering true and an XFA form');
+  }
+
+  const summary = summarizeForm(reader, form);
+  const certification = getDictionary(reader, getDictionary(reader, catalog, 'Perms'), 'DocMDP');
+  if (summary.isLocked || doesSignatureForbidChanges(reader, certification)) {
+    throw new AppError('certified', 'A signature has permission level /P 1');
+  }
+  return summary;
+}

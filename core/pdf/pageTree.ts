@@ -1,0 +1,133 @@
+import type { PDFDict, PDFObject } from 'pdf-lib/cjs/core';
+
+import { createDamagedError, MAX_NESTING_DEPTH } from './reader/limits';
+import {
+  getList,
+  getName,
+  getNumber,
+  type ObjectList,
+  resolveDictionary,
+  type Resolver,
+} from './reader/lookup';
+
+/** A tree with at most this many pages is read whole, so its /Count values do not matter. */
+const FULL_TRAVERSAL_PAGE_COUNT = 16;
+
+/** A page or an intermediate node, with the path that leads to it. */
+export interface PageNode {
+  dictionary: PDFDict;
+  /** The node as its parent lists it: a reference or, against the standard, a direct dictionary. */
+  item: PDFObject;
+  parent?: PageNode;
+  indexInParent: number;
+  depth: number;
+  /** `undefined` for a page. */
+  kids?: ObjectList;
+}
+
+export interface PageTree {
+  pageCount: number;
+  /** `pageNumber` is from 1 to `pageCount`. */
+  getPage(pageNumber: number): PageNode;
+}
+
+const NO_KIDS: ObjectList = {
+  size: () => 0,
+  get: (index) => {
+    throw new RangeError(`Index ${index} in an empty list`);
+  },
+};
+
+function readNode(
+  resolver: Resolver,
+  item: PDFObject | undefined,
+  parent?: PageNode,
+  indexInParent = 0,
+): PageNode {
+  const dictionary = resolveDictionary(resolver, item);
+  const type = getName(resolver, dictionary, 'Type');
+  if (!item || !dictionary || (type !== undefined && type !== 'Page' && type !== 'Pages')) {
+    throw createDamagedError(`Page tree item ${item} is neither a page nor a node`);
+  }
+  const depth = parent ? parent.depth + 1 : 0;
+  if (depth > MAX_NESTING_DEPTH) {
+    throw createDamagedError(`The page tree exceeds the depth limit of ${MAX_NESTING_DEPTH}`);
+  }
+  const listedKids = type === 'Page' ? undefined : getList(resolver, dictionary, 'Kids');
+  const kids = type === 'Pages' ? (listedKids ?? NO_KIDS) : listedKids;
+  return { dictionary, item, parent, indexInParent, depth, kids };
+}
+
+function readKids(resolver: Resolver, node: PageNode, kids: ObjectList): PageNode[] {
+  return Array.from({ length: kids.size() }, (_, index) =>
+    readNode(resolver, kids.get(index), node, index),
+  );
+}
+
+function getDeclaredCount(resolver: Resolver, node: PageNode): number {
+  return node.kids ? (getNumber(resolver, node.dictionary, 'Count') ?? NaN) : 1;
+}
+
+/** Descends by /Count. Returns `undefined` if a count on the path contradicts the kids. */
+function findPage(resolver: Resolver, node: PageNode, pageIndex: number): PageNode | undefined {
+  if (!node.kids) return node;
+  const count = getDeclaredCount(resolver, node);
+
+  // One kid for each page: the siblings need not be read.
+  if (count === node.kids.size()) {
+    const kid = readNode(resolver, node.kids.get(pageIndex), node, pageIndex);
+    if (!kid.kids) return kid;
+  }
+
+  let result: { kid: PageNode; pageIndex: number } | undefined;
+  let total = 0;
+  for (const kid of readKids(resolver, node, node.kids)) {
+    if (total <= pageIndex) result = { kid, pageIndex: pageIndex - total };
+    total += getDeclaredCount(resolver, kid);
+  }
+  return result && total === count ? findPage(resolver, result.kid, result.pageIndex) : undefined;
+}
+
+function listPages(resolver: Resolver, root: PageNode): PageNode[] {
+  const pages: PageNode[] = [];
+  const visitedNodes = new Set<PDFDict>();
+  const visitNode = (node: PageNode) => {
+    if (!node.kids) {
+      pages.push(node);
+      return;
+    }
+    if (visitedNodes.has(node.dictionary)) {
+      throw createDamagedError(`The page tree lists node ${node.item} more than once`);
+    }
+    visitedNodes.add(node.dictionary);
+    readKids(resolver, node, node.kids).forEach(visitNode);
+  };
+  visitNode(root);
+  return pages;
+}
+
+/** Reads only the paths to the requested pages, unless the tree is small or its counts are wrong. */
+export function openPageTree(resolver: Resolver, rootItem: PDFObject | undefined): PageTree {
+  const root = readNode(resolver, rootItem);
+  const declaredCount = getDeclaredCount(resolver, root);
+  const isCountValid = Number.isInteger(declaredCount) && declaredCount > 0;
+  const isCountConfirmed =
+    isCountValid &&
+    declaredCount > FULL_TRAVERSAL_PAGE_COUNT &&
+    findPage(resolver, root, declaredCount - 1) !== undefined;
+
+  let pages = isCountConfirmed ? undefined : listPages(resolver, root);
+  // Viewers show no page beyond the root's /Count, so a signature there would be invisible.
+  const pageCount = Math.min(pages?.length ?? Infinity, isCountValid ? declaredCount : Infinity);
+
+  return {
+    pageCount,
+    getPage(pageNumber) {
+      const page =
+        (pages ? undefined : findPage(resolver, root, pageNumber - 1)) ??
+        (pages ??= listPages(resolver, root))[pageNumber - 1];
+      if (!page) throw createDamagedError(`The page tree has no page ${pageNumber}`);
+      return page;
+    },
+  };
+}
