@@ -55,8 +55,7 @@ function assertTryAllowed({ role, state, isLastTryConfirmed }: SecretAttempt): v
   if (triesLeft === 1 && !isLastTryConfirmed) {
     throw new AppError(codes.lastTry, `The ${role} has one try left`, { triesLeft });
   }
-  // Success means that the reference is still verified, and that reset its counter.
-  if (triesLeft === undefined && state.queryStatus !== Status.success) {
+  if (triesLeft === undefined) {
     throw createStatusError(`Reading the try counter of the ${role}`, state.queryStatus);
   }
 }
