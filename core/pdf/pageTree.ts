@@ -12,6 +12,8 @@ import {
 
 /** A tree with at most this many pages is read whole, so its /Count values do not matter. */
 const FULL_TRAVERSAL_PAGE_COUNT = 16;
+/** A node with at most this many pages has its /Count compared with those of all its kids. */
+const CHECKED_PAGE_COUNT = 200;
 
 /** A page or an intermediate node, with the path that leads to it. */
 export interface PageNode {
@@ -68,24 +70,40 @@ function getDeclaredCount(resolver: Resolver, node: PageNode): number {
   return node.kids ? (getNumber(resolver, node.dictionary, 'Count') ?? NaN) : 1;
 }
 
+function sumKidCounts(resolver: Resolver, node: PageNode, kids: ObjectList): number {
+  const counts = readKids(resolver, node, kids).map((kid) => getDeclaredCount(resolver, kid));
+  return counts.reduce((sum, count) => sum + count, 0);
+}
+
 /** Descends by /Count. Returns `undefined` if a count on the path contradicts the kids. */
 function findPage(resolver: Resolver, node: PageNode, pageIndex: number): PageNode | undefined {
-  if (!node.kids) return node;
+  const { kids } = node;
+  if (!kids) return node;
   const count = getDeclaredCount(resolver, node);
+  const readKid = (index: number) => readNode(resolver, kids.get(index), node, index);
 
   // One kid for each page: the siblings need not be read.
-  if (count === node.kids.size()) {
-    const kid = readNode(resolver, node.kids.get(pageIndex), node, pageIndex);
+  if (count === kids.size()) {
+    const kid = readKid(pageIndex);
     if (!kid.kids) return kid;
   }
 
-  let result: { kid: PageNode; pageIndex: number } | undefined;
-  let total = 0;
-  for (const kid of readKids(resolver, node, node.kids)) {
-    if (total <= pageIndex) result = { kid, pageIndex: pageIndex - total };
-    total += getDeclaredCount(resolver, kid);
+  const isFromEnd = pageIndex >= count / 2;
+  let skippedCount = 0;
+  for (let step = 0; step < kids.size(); step++) {
+    const kid = readKid(isFromEnd ? kids.size() - 1 - step : step);
+    const kidCount = getDeclaredCount(resolver, kid);
+    const indexInKid = pageIndex - (isFromEnd ? count - skippedCount - kidCount : skippedCount);
+    if (indexInKid >= 0 && indexInKid < kidCount) {
+      // Counting from the end relies on `count`. It is checked where that is cheap, and where the
+      // kids may be a flat list of pages, whose length `count` has just failed to match.
+      const isChecked = isFromEnd && (count <= CHECKED_PAGE_COUNT || !kid.kids);
+      if (isChecked && sumKidCounts(resolver, node, kids) !== count) return undefined;
+      return findPage(resolver, kid, indexInKid);
+    }
+    skippedCount += kidCount;
   }
-  return result && total === count ? findPage(resolver, result.kid, result.pageIndex) : undefined;
+  return undefined;
 }
 
 function listPages(resolver: Resolver, root: PageNode): PageNode[] {

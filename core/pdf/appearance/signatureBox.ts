@@ -27,12 +27,10 @@ const BORDER_WIDTH = 0.5;
 const BAR_WIDTH = 3;
 const TEXT_LEFT = 11;
 const TEXT_RIGHT_PADDING = 8;
+/** DeviceGray is the one device colour space that PDF/A permits with every output intent. */
 const GRAY = { background: 1, border: 0.65, ink: 0.05, label: 0.35 };
 
 const FONT_KEY = 'F1';
-const COLOR_SPACE_KEY = 'Gray';
-/** A calibrated colour space is valid in PDF/A with any output intent; a device one is not. */
-const COLOR_SPACE = ['CalGray', { WhitePoint: [0.9505, 1, 1.089], Gamma: 2.2 }];
 
 export interface SignatureBoxContent {
   heading: string;
@@ -75,7 +73,7 @@ function createOperator(name: Operator, ...operands: (number | PDFName | PDFHexS
 
 function fillRectangle({ x, y, width, height }: Rectangle, gray: number): PDFOperator[] {
   return [
-    createOperator(Operator.NonStrokingColor, gray),
+    createOperator(Operator.NonStrokingColorGray, gray),
     createOperator(Operator.AppendRectangle, x, y, width, height),
     createOperator(Operator.FillNonZero),
   ];
@@ -123,7 +121,7 @@ function drawRow(row: (typeof TEXT_ROWS)[number], text: string, boxWidth: number
   const textHeight = (lines.length - 1) * lineSpacing + fontSize * CAP_HEIGHT;
   const firstBaseline = row.bottom + (row.height + textHeight) / 2 - fontSize * CAP_HEIGHT;
   return [
-    createOperator(Operator.NonStrokingColor, row.gray),
+    createOperator(Operator.NonStrokingColorGray, row.gray),
     createOperator(Operator.SetFontAndSize, PDFName.of(FONT_KEY), fontSize),
     ...lines.flatMap((line, index) =>
       drawLine(line, fontSize, firstBaseline - index * lineSpacing),
@@ -137,7 +135,6 @@ export function serializeAppearance(
   content: SignatureBoxContent,
 ): SerializedObject {
   const operators = [
-    createOperator(Operator.NonStrokingColorspace, PDFName.of(COLOR_SPACE_KEY)),
     ...drawFrame(width),
     createOperator(Operator.BeginText),
     ...TEXT_ROWS.flatMap((row) => drawRow(row, content[row.key], width)),
@@ -148,10 +145,7 @@ export function serializeAppearance(
     Subtype: 'Form',
     BBox: [0, 0, width, BOX_HEIGHT],
     Matrix: matrix,
-    Resources: {
-      Font: { [FONT_KEY]: fontReference },
-      ColorSpace: { [COLOR_SPACE_KEY]: COLOR_SPACE },
-    },
+    Resources: { Font: { [FONT_KEY]: fontReference } },
   };
   return serializeStream(reference, entries, encodeLatin1(operators.join('\n')));
 }
