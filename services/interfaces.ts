@@ -17,6 +17,11 @@ export interface FileReader extends ByteSource {
   close(): void;
 }
 
+export interface ReaderOptions {
+  /** The caller is done with each result before its next read, so they may share one buffer. */
+  canReuseBuffer?: boolean;
+}
+
 export interface FileWriter {
   write(bytes: Uint8Array): void;
   close(): void;
@@ -28,7 +33,7 @@ export interface FileStore {
   getUri(directory: DirectoryName, fileName: string): string;
   listFileNames(directory: DirectoryName): string[];
   exists(uri: string): boolean;
-  openReader(uri: string): FileReader;
+  openReader(uri: string, options?: ReaderOptions): FileReader;
   /** Appends to the file, and creates it if it does not exist. */
   openWriter(uri: string): FileWriter;
   /** Rejects if `destinationUri` exists. */

@@ -15,7 +15,7 @@ const NON_REPUDIATION_MASK = 0x40;
 const MIN_RSA_MODULUS_BITS = 1024;
 
 function parsePublicKey({ algorithm, subjectPublicKey }: pkijs.PublicKeyInfo): PublicKey {
-  const keyBytes = subjectPublicKey.valueBlock.valueHexView;
+  const keyBytes = subjectPublicKey.valueBlock.valueHexView.slice();
 
   if (algorithm.algorithmId === OID.rsaEncryption) {
     const key = pkijs.RSAPublicKey.fromBER(keyBytes);

@@ -25,7 +25,7 @@ export interface EcTestKey {
 
 export type TestKey = RsaTestKey | EcTestKey;
 
-function createRsaKey(pHex: string, qHex: string): RsaTestKey {
+export function createRsaKey(pHex: string, qHex: string): RsaTestKey {
   const [p, q] = [hexToNumber(pHex), hexToNumber(qHex)];
   const modulusLength = (pHex.length + qHex.length) / 2;
   return { type: 'rsa', p, q, modulus: p * q, exponent: 65537n, modulusLength };
