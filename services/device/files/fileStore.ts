@@ -1,6 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { TapijaSystem } from '@/modules/tapija-system';
 import type { FileStore } from '@/services/interfaces';
 
 import {
@@ -51,6 +52,8 @@ export const fileStore: FileStore = {
 
   async copy(sourceUri, destinationUri) {
     await new File(sourceUri).copy(prepareDestination(destinationUri));
+    // iOS keeps the permissions of a read-only original, and signing appends to the copy.
+    if (Platform.OS === 'ios') TapijaSystem.makeWritable(destinationUri);
   },
 
   async move(sourceUri, destinationUri) {
