@@ -23,10 +23,21 @@ export function formatRecentDate(i18n: I18n, date: Date, currentDate: Date): str
   return formatDate(i18n, date, isSameDay(date, currentDate) ? 'today' : 'shortDate');
 }
 
-export function formatFileSize(i18n: I18n, byteCount: number): string {
+function formatFileSize(i18n: I18n, byteCount: number): string {
   return byteCount < MIB
     ? i18n.t('formats.kilobytes', { size: Math.ceil(byteCount / KIB) })
     : i18n.t('formats.megabytes', { size: byteCount / MIB });
+}
+
+/** "4 pages • 212 KB" */
+export function formatFileSummary(
+  i18n: I18n,
+  { pageCount, outputSize }: { pageCount: number; outputSize: number },
+): string {
+  return joinDetails(
+    i18n.t('common.pageCount', { count: pageCount }),
+    formatFileSize(i18n, outputSize),
+  );
 }
 
 export function formatPlacement(i18n: I18n, placement: Placement): string {

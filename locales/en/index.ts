@@ -122,6 +122,8 @@ export const en = {
     pageOfCount: 'Page {{pageNumber}} of {{pageCount}}',
     previousPage: 'Previous page',
     nextPage: 'Next page',
+    previousDocument: 'Previous document',
+    nextDocument: 'Next document',
     preview: 'Preview of page {{pageNumber}}',
     box: 'Signature box',
     boxOnPage: 'Signature is on page {{pageNumber}}',
@@ -170,8 +172,7 @@ export const en = {
     title: 'Document signed',
     batchTitle: '{{signedCount}} of {{fileCount}} signed',
     signed: 'Signed',
-    partial: 'Everything that was signed is saved.',
-    noneSigned: 'Your originals are unchanged.',
+    partial: '{{cause}}. What was signed is saved.',
     retryFailed: 'Retry failed',
     shareAll: 'Share all',
   },
@@ -201,7 +202,8 @@ export const en = {
   scanner: {
     instruction: 'Fit the back of your card in the frame',
     hint: 'The three lines at the bottom must be sharp',
-    torch: 'Torch',
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
     deniedTitle: 'Camera access is off',
     deniedMessage:
       'The camera only reads the three lines on the back of your card. No picture is kept.',

@@ -1,0 +1,11 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+
+import { SigningFlow } from '@/components/signing/SigningFlow';
+import { useSigningRequest } from '@/providers/SigningRequestProvider';
+
+export default function SignRoute() {
+  // A later request opens a route of its own, while this one may still be sliding away.
+  const [request] = useState(useSigningRequest().request);
+  return request ? <SigningFlow {...request} /> : <Redirect href="/" />;
+}

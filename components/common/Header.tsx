@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsCompact } from '@/hooks/useIsCompact';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface HeaderProps {
+  title?: string;
+  onBack?(): void;
+}
+
+/** A back arrow, with an optional centred title. */
+export function Header({ title, onBack = goBack }: HeaderProps) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="min-h-[52px] flex-row items-center px-2.5">
+      <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
+      {title && (
+        <Text role="heading" variant="rowTitle" className="mr-11 flex-1 text-center">
+          {title}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The large left title that follows a Header without a title. */
+export function PageTitle({ title, subtitle }: { title: string; subtitle?: string }) {
+  const isCompact = useIsCompact();
+
+  return (
+    <View className={`gap-1.5 ${isCompact ? 'pb-1' : 'pb-3 pt-1'}`}>
+      <Text role="heading" variant={isCompact ? 'resultTitle' : 'stepTitle'}>
+        {title}
+      </Text>
+      {subtitle && (
+        <Text variant="subtitle" tone="muted">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}

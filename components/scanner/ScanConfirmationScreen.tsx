@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Header, PageTitle } from '@/components/common/Header';
+import { DetailRow, Panel } from '@/components/common/Panel';
+import { Screen } from '@/components/common/Screen';
+import { fromMrzBirthDate, fromMrzExpiryDate } from '@/core/mrz/dates';
+import type { MrzAccessKey } from '@/core/mrz/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFinishAccessSetup } from '@/hooks/useFinishAccessSetup';
+import { formatDate } from '@/locales/formatters';
+import { useServices } from '@/providers/ServicesProvider';
+
+interface ScanConfirmationScreenProps {
+  accessKey: MrzAccessKey;
+  onRescan(): void;
+}
+
+export function ScanConfirmationScreen({ accessKey, onRescan }: ScanConfirmationScreenProps) {
+  const { t, i18n } = useTranslation();
+  const currentDate = useServices().clock.getCurrentDate();
+  const finishSetup = useFinishAccessSetup();
+  useAnnouncement(t('scanner.confirmTitle'));
+
+  const birthDate = fromMrzBirthDate(accessKey.birthDate, currentDate);
+  const expiryDate = fromMrzExpiryDate(accessKey.expiryDate, currentDate);
+  const footer = (
+    <>
+      <Button
+        label={t('common.confirm')}
+        isBusy={finishSetup.isPending}
+        onPress={() => finishSetup.run(accessKey)}
+      />
+      <Button variant="secondary" label={t('scanner.rescan')} onPress={onRescan} />
+    </>
+  );
+
+  return (
+    <Screen hasGradient header={<Header />} footer={footer}>
+      <PageTitle title={t('scanner.confirmTitle')} subtitle={t('scanner.confirmSubtitle')} />
+      <Panel>
+        <DetailRow label={t('access.documentNumber')} value={accessKey.documentNumber} />
+        <DetailRow label={t('access.birthDate')} value={formatDate(i18n, birthDate)} />
+        <DetailRow label={t('access.expiryDate')} value={formatDate(i18n, expiryDate)} />
+      </Panel>
+    </Screen>
+  );
+}
