@@ -26,9 +26,9 @@ export function toPath(uri: string): string {
   return isIos ? filePath.normalize('NFD') : filePath;
 }
 
-export function writeFile(uri: string, text: string, mode?: number): string {
+export function writeFile(uri: string, content: string | Uint8Array, mode?: number): string {
   fs.mkdirSync(path.dirname(toPath(uri)), { recursive: true });
-  fs.writeFileSync(toPath(uri), text, { mode });
+  fs.writeFileSync(toPath(uri), content, { mode });
   return uri;
 }
 

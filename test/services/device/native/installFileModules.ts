@@ -7,7 +7,7 @@ jest.mock(
   () => jest.requireActual('./fileSystemModule').fileSystemModule,
 );
 jest.mock('@/modules/tapija-system', () => jest.requireActual('./tapijaSystemModule'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 beforeEach(() => {
   resetFileSystem();

@@ -8,7 +8,7 @@ type Callback = (error?: string | null, ...results: unknown[]) => void;
 
 interface Tag {
   isIsoDep: boolean;
-  respond(apdu: number[]): number[];
+  respond(apdu: number[]): Promise<number[]>;
 }
 
 /** Codes of NFCReaderError. */
@@ -67,14 +67,14 @@ function discoverTag(): void {
   else if (Platform.OS === 'android') answerRequest(null, null);
 }
 
-/** The card echoes each APDU, followed by 9000. */
-export function presentCard(): void {
-  nfcState.tag = { isIsoDep: true, respond: (apdu) => [...apdu, 0x90, 0x00] };
+/** By default the card echoes each APDU, followed by 9000. */
+export function presentCard(respond: Tag['respond'] = async (apdu) => [...apdu, 0x90, 0x00]): void {
+  nfcState.tag = { isIsoDep: true, respond };
   discoverTag();
 }
 
 export function tapOtherTag(): void {
-  nfcState.tag = { isIsoDep: false, respond: () => [] };
+  nfcState.tag = { isIsoDep: false, respond: async () => [] };
   discoverTag();
   removeCard();
 }
@@ -126,10 +126,10 @@ const androidMethods = {
     nfcState.transceiveTimeoutMs = timeoutMs;
     callback();
   },
-  transceive(apdu: number[], callback: Callback) {
+  async transceive(apdu: number[], callback: Callback) {
     if (!nfcState.hasRequest) return callback('no tech request available');
     if (!nfcState.tag || !nfcState.isConnected) return callback('transceive fail');
-    callback(null, nfcState.tag.respond(apdu));
+    callback(null, await nfcState.tag.respond(apdu));
   },
 };
 
@@ -162,11 +162,11 @@ const iosMethods = {
     nfcState.sheetMessage = message;
     callback();
   },
-  sendCommandAPDUBytes(apdu: number[], callback: Callback) {
+  async sendCommandAPDUBytes(apdu: number[], callback: Callback) {
     if (!nfcState.hasRequest) return callback('Not even registered');
     if (!nfcState.tag || !nfcState.isConnected) return callback(IOS_ERRORS.tagConnectionLost);
     if (nfcState.isCardStalled) return void (nfcState.apduCallback = callback);
-    const response = nfcState.tag.respond(apdu);
+    const response = await nfcState.tag.respond(apdu);
     callback(null, response.slice(0, -2), ...response.slice(-2));
   },
 };
