@@ -1,9 +1,8 @@
 /**
  * Usage: node dev/node/run.js ENTRY [ARGUMENT...]
- * Runs a TypeScript entry point. The bundle stays in memory, so concurrent runs share no file.
+ * Bundles a TypeScript entry point and runs it in this process.
  */
 const os = require('node:os');
-const path = require('node:path');
 const vm = require('node:vm');
 
 const { bundleScript } = require('./bundle');
@@ -16,8 +15,7 @@ for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
   process.on(signal, () => process.exit(SIGNAL_EXIT_STATUS_BASE + os.constants.signals[signal]));
 }
 
-const [entryArgument] = process.argv.splice(2, 1);
-const entryPath = path.resolve(entryArgument);
+const [entryPath] = process.argv.splice(2, 1);
 
 bundleScript(entryPath).then((script) => {
   vm.compileFunction(script, ['require'], { filename: `${entryPath} (bundled)` })(require);

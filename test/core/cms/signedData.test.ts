@@ -28,7 +28,9 @@ function createSignature(key: TestKey = RSA_SIGNING_KEY, chain = CHAIN) {
     signedAttributes,
     signDigest(key, sha256(signedAttributes)),
   );
-  const signedData = new pkijs.SignedData({ schema: pkijs.ContentInfo.fromBER(der).content });
+  const signedData = new pkijs.SignedData({
+    schema: pkijs.ContentInfo.fromBER(der.slice()).content,
+  });
   const [signerInfo] = signedData.signerInfos;
   if (!signerInfo?.signedAttrs) throw new Error('Expected a SignerInfo with signed attributes');
   return { certificate, encoder, der, signedData, signerInfo, ...signerInfo.signedAttrs };
@@ -73,7 +75,7 @@ describe('ContentInfo', () => {
 
   it('identifies the signer by issuer and serial number', () => {
     const { certificate, signerInfo } = createSignature();
-    const { issuer, serialNumber } = pkijs.Certificate.fromBER(certificate.der);
+    const { issuer, serialNumber } = pkijs.Certificate.fromBER(certificate.der.slice());
     const expectedIdentifier = new pkijs.IssuerAndSerialNumber({ issuer, serialNumber });
     expect(signerInfo.sid.toString('hex')).toBe(expectedIdentifier.toString('hex'));
   });
