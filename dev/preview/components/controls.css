@@ -42,7 +42,7 @@
   border: 0;
   border-radius: 22px;
   background: var(--raised);
-  color: inherit;
+  color: var(--foreground);
   font:
     13px Sora_600SemiBold,
     system-ui,

@@ -12,11 +12,16 @@ export function Section({ title, children }: { title: string; children: ReactNod
 interface SelectFieldProps<Value> {
   label: string;
   value: Value;
-  options: readonly (readonly [value: Value, label: string])[];
+  options: readonly (readonly [value: NoInfer<Value>, label: string])[];
   onChange(value: Value): void;
 }
 
-export function SelectField<Value>({ label, value, options, onChange }: SelectFieldProps<Value>) {
+export function SelectField<Value extends string | number>({
+  label,
+  value,
+  options,
+  onChange,
+}: SelectFieldProps<Value>) {
   const id = useId();
   return (
     <div className="panel-row">

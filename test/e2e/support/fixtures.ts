@@ -25,9 +25,10 @@ export const test = baseTest.extend<Fixtures>({
     provide({ ...screenSize, height: screenSize.height + SIMULATOR_BAR_HEIGHT }),
 
   /** Fails the test on a page error, or on a request to another origin, which it also blocks. */
-  context: async ({ context, baseURL = '' }, provide) => {
+  context: async ({ context, baseURL }, provide) => {
     const violations: string[] = [];
-    const isExternal = (url: URL) => url.host !== '' && url.host !== new URL(baseURL).host;
+    const previewHost = baseURL && new URL(baseURL).host;
+    const isExternal = (url: URL) => url.host !== '' && url.host !== previewHost;
     context.on('weberror', (event) => violations.push(`Page error: ${event.error().stack}`));
     await context.route(isExternal, (route) => {
       violations.push(`Request to ${route.request().url()}`);
