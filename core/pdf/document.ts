@@ -3,12 +3,15 @@ import { PDFBool, type PDFDict, PDFName, PDFRef } from 'pdf-lib/cjs/core';
 import { MAX_FILE_SIZE_BYTES } from '@/constants/limits';
 import { AppError, toAppError } from '@/core/errors';
 
-import { openPageTree, type PageTree } from './pageTree';
 import { doesSignatureForbidChanges, type FormSummary, summarizeForm } from './formFields';
+import { openPageTree, type PageTree } from './pageTree';
 import { type PdfData, readText } from './reader/fileAccess';
 import { createBudget, createDamagedError } from './reader/limits';
 import { getDictionary, getValue, resolveDictionary } from './reader/lookup';
 import { PdfReader } from './reader/PdfReader';
+import { readXrefChain } from './reader/xrefChain';
+import { rebuildXref } from './reader/xrefRebuild';
+import type { Xref } from './reader/xrefSection';
 import type { ByteSource } from './types';
 
 const PDF_HEADER = '%PDF-';
@@ -40,17 +43,20 @@ function createPdfData(source: ByteSource): PdfData {
   };
 }
 
-function openDocument(data: PdfData): PdfDocument {
+function checkHeaderAndSize(data: PdfData): void {
   if (readText(data, 0, PDF_HEADER.length) !== PDF_HEADER) {
     throw new AppError('notPdf', `The file does not start with ${PDF_HEADER}`);
   }
   if (data.size > MAX_FILE_SIZE_BYTES) {
     throw new AppError('tooLarge', `File size ${data.size} exceeds ${MAX_FILE_SIZE_BYTES} bytes`);
   }
-  const reader = new PdfReader(data);
-  if (reader.xref.isEncrypted) throw new AppError('protected', 'The trailer has /Encrypt');
+}
 
-  const root = reader.xref.rootSection.trailer.get(PDFName.of('Root'));
+function openDocument(data: PdfData, xref: Xref): PdfDocument {
+  if (xref.isEncrypted) throw new AppError('protected', 'The trailer has /Encrypt');
+
+  const reader = new PdfReader(data, xref);
+  const root = xref.trailer.get(PDFName.of('Root'));
   const catalog = resolveDictionary(reader, root);
   if (!(root instanceof PDFRef) || !catalog) {
     throw createDamagedError('/Root is not a reference to a dictionary');
@@ -64,16 +70,28 @@ function openDocument(data: PdfData): PdfDocument {
   };
 }
 
-/** Opens the file for `read`. Objects load lazily, so every parse error is mapped to `damaged` here. */
+/**
+ * Opens the file for `read`. Objects load lazily, so this is where a parse error becomes `damaged`,
+ * after `read` has had a second run with a rebuilt xref table.
+ */
 export function readDocument<Result>(
   source: ByteSource,
   read: (document: PdfDocument) => Result,
 ): Result {
-  try {
-    return read(openDocument(createPdfData(source)));
-  } catch (error) {
-    throw toAppError(error, 'damaged');
+  const data = createPdfData(source);
+  checkHeaderAndSize(data);
+
+  let firstError: AppError | undefined;
+  for (const readXref of [readXrefChain, rebuildXref]) {
+    try {
+      return read(openDocument(data, readXref(data)));
+    } catch (error) {
+      const appError = toAppError(error, 'damaged');
+      if (appError.code !== 'damaged') throw appError;
+      firstError ??= appError;
+    }
   }
+  throw firstError;
 }
 
 /** Throws `dynamicForm` or `certified` if a signature must not be added. */

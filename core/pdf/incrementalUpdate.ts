@@ -16,6 +16,7 @@ import { readDocument, readSignableForm } from './document';
 import { convertToUserBox, readPageGeometry, type UserBox } from './pageGeometry';
 import { resolvePageNumber, resolveSignatureBox } from './placement';
 import { readText } from './reader/fileAccess';
+import type { ObjectPosition } from './reader/xrefSection';
 import type { ByteSource, Placement } from './types';
 import { attachFieldToForm, attachWidgetToPage } from './writer/attachWidget';
 import {
@@ -26,7 +27,7 @@ import {
   type SerializedObject,
   serializeObject,
 } from './writer/objects';
-import { type ObjectPosition, planXref, serializeXref, type XrefPlan } from './writer/xrefWriter';
+import { planXref, serializeXref, type XrefPlan } from './writer/xrefWriter';
 
 /** The Print and Locked annotation flags (ISO 32000-1 §12.5.3). */
 const WIDGET_FLAGS = 0b1000_0100;

@@ -1,8 +1,12 @@
+import type { PDFObject } from 'pdf-lib/cjs/core';
+
+import { toAppError } from '@/core/errors';
+
 import { readDocument, readSignableForm } from './document';
 import { isSignedWidget } from './formFields';
-import { convertToDisplayRectangle, readBox, readPageGeometry } from './pageGeometry';
+import { convertToDisplayRectangle, readBox, readPageGeometry, type UserBox } from './pageGeometry';
 import { resolvePageNumber } from './placement';
-import { getDictionaries, getNumber } from './reader/lookup';
+import { getItems, getNumber, resolveDictionary, type Resolver } from './reader/lookup';
 import type { ByteSource, PageLayout, PdfSummary } from './types';
 
 /** The Hidden and NoView annotation flags (ISO 32000-1 §12.5.3). */
@@ -21,18 +25,28 @@ export function inspectPdf(source: ByteSource): PdfSummary {
   });
 }
 
+/** Signing does not read other annotations, so a malformed one must not prevent the preview. */
+function readSignatureBox(resolver: Resolver, item: PDFObject): UserBox | undefined {
+  try {
+    const annotation = resolveDictionary(resolver, item);
+    if (!annotation || !isSignedWidget(resolver, annotation)) return undefined;
+    const isVisible = ((getNumber(resolver, annotation, 'F') ?? 0) & INVISIBLE_FLAGS) === 0;
+    return isVisible ? readBox(resolver, annotation, 'Rect') : undefined;
+  } catch (error) {
+    if (toAppError(error, 'damaged').code === 'damaged') return undefined;
+    throw error;
+  }
+}
+
 /** `pageNumber` counts from 1; one past the end selects the last page. */
 export function readPageLayout(source: ByteSource, pageNumber: number): PageLayout {
   return readDocument(source, ({ reader, pageTree }) => {
     const page = pageTree.getPage(resolvePageNumber(pageNumber, pageTree.pageCount));
     const geometry = readPageGeometry(reader, page);
-    const signatureBoxes = getDictionaries(reader, page.dictionary, 'Annots')
-      .filter((annotation) => isSignedWidget(reader, annotation))
-      .filter((widget) => ((getNumber(reader, widget, 'F') ?? 0) & INVISIBLE_FLAGS) === 0)
-      .flatMap((widget) => {
-        const box = readBox(reader, widget, 'Rect');
-        return box ? [convertToDisplayRectangle(geometry, box)] : [];
-      });
+    const signatureBoxes = getItems(reader, page.dictionary, 'Annots').flatMap((annotation) => {
+      const box = readSignatureBox(reader, annotation);
+      return box ? [convertToDisplayRectangle(geometry, box)] : [];
+    });
     return { width: geometry.width, height: geometry.height, signatureBoxes };
   });
 }

@@ -110,15 +110,13 @@ function listPages(resolver: Resolver, root: PageNode): PageNode[] {
   const pages: PageNode[] = [];
   const visitedNodes = new Set<PDFDict>();
   const visitNode = (node: PageNode) => {
-    if (!node.kids) {
-      pages.push(node);
-      return;
-    }
+    // A repeated node may be a cycle. A repeated page would show the box twice.
     if (visitedNodes.has(node.dictionary)) {
-      throw createDamagedError(`The page tree lists node ${node.item} more than once`);
+      throw createDamagedError(`The page tree lists ${node.item} more than once`);
     }
     visitedNodes.add(node.dictionary);
-    readKids(resolver, node, node.kids).forEach(visitNode);
+    if (node.kids) readKids(resolver, node, node.kids).forEach(visitNode);
+    else pages.push(node);
   };
   visitNode(root);
   return pages;

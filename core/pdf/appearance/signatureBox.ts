@@ -9,7 +9,7 @@ import {
 
 import { encodeLatin1 } from '../bytes';
 import type { Matrix, PageGeometry } from '../pageGeometry';
-import type { Rectangle, Size } from '../types';
+import type { Size } from '../types';
 import { roundNumber, type SerializedObject, serializeStream } from '../writer/objects';
 import {
   CAP_HEIGHT,
@@ -23,7 +23,7 @@ import { fitText, LINE_HEIGHT } from './textLayout';
 
 /** The box is drawn at this height and scaled to its rectangle. */
 const BOX_HEIGHT = 60;
-const BORDER_WIDTH = 0.5;
+const BORDER_WIDTH = 0.75;
 const BAR_WIDTH = 3;
 const TEXT_LEFT = 11;
 const TEXT_RIGHT_PADDING = 8;
@@ -71,25 +71,18 @@ function createOperator(name: Operator, ...operands: (number | PDFName | PDFHexS
   return PDFOperator.of(name, values);
 }
 
-function fillRectangle({ x, y, width, height }: Rectangle, gray: number): PDFOperator[] {
-  return [
-    createOperator(Operator.NonStrokingColorGray, gray),
-    createOperator(Operator.AppendRectangle, x, y, width, height),
-    createOperator(Operator.FillNonZero),
-  ];
-}
-
 function drawFrame(width: number): PDFOperator[] {
-  const interior = {
-    x: BORDER_WIDTH,
-    y: BORDER_WIDTH,
-    width: width - 2 * BORDER_WIDTH,
-    height: BOX_HEIGHT - 2 * BORDER_WIDTH,
-  };
+  const inset = BORDER_WIDTH / 2;
+  const border = [inset, inset, width - BORDER_WIDTH, BOX_HEIGHT - BORDER_WIDTH];
   return [
-    ...fillRectangle({ x: 0, y: 0, width, height: BOX_HEIGHT }, GRAY.border),
-    ...fillRectangle(interior, GRAY.background),
-    ...fillRectangle({ x: 0, y: 0, width: BAR_WIDTH, height: BOX_HEIGHT }, GRAY.ink),
+    createOperator(Operator.NonStrokingColorGray, GRAY.background),
+    createOperator(Operator.StrokingColorGray, GRAY.border),
+    createOperator(Operator.SetLineWidth, BORDER_WIDTH),
+    createOperator(Operator.AppendRectangle, ...border),
+    createOperator(Operator.FillNonZeroAndStroke),
+    createOperator(Operator.NonStrokingColorGray, GRAY.ink),
+    createOperator(Operator.AppendRectangle, 0, 0, BAR_WIDTH, BOX_HEIGHT),
+    createOperator(Operator.FillNonZero),
   ];
 }
 

@@ -10,19 +10,19 @@ import { createDamagedError, MAX_NESTING_DEPTH } from './limits';
 import type { Resolver } from './lookup';
 import { type ObjectStream, openObjectStream } from './objectStream';
 import { readStream } from './streams';
-import { readXrefChain, type XrefChain } from './xrefChain';
+import type { Xref } from './xrefSection';
 
 /** Loads an object when it is first resolved, and returns the same instance from then on. */
 export class PdfReader implements Resolver {
-  readonly xref: XrefChain;
+  readonly xref: Xref;
   private readonly data: PdfData;
   private readonly objects = new Map<PDFRef, ParsedObject | undefined>();
   private readonly objectStreams = new Map<number, ObjectStream>();
   private openingStreamCount = 0;
 
-  constructor(data: PdfData) {
+  constructor(data: PdfData, xref: Xref) {
     this.data = data;
-    this.xref = readXrefChain(data);
+    this.xref = xref;
   }
 
   resolve(value: PDFObject | undefined): PDFObject | undefined {

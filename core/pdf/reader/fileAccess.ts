@@ -1,4 +1,4 @@
-import { CharCodes, type PDFObject } from 'pdf-lib/cjs/core';
+import { CharCodes, PDFNull, type PDFObject } from 'pdf-lib/cjs/core';
 
 import { decodeLatin1 } from '../bytes';
 import type { ByteSource } from '../types';
@@ -9,7 +9,7 @@ const INITIAL_WINDOW_SIZE = 4096;
 const WINDOW_GROWTH_FACTOR = 4;
 /** A token that starts this close to the end of a window may be cut off. */
 const WINDOW_MARGIN = 32;
-const SEARCH_CHUNK_SIZE = 32_768;
+const SEARCH_CHUNK_SIZE = 4096;
 
 /** The bytes of a file or of an object stream, with the budget of their document. */
 export interface PdfData extends ByteSource {
@@ -24,8 +24,10 @@ export interface ParsedObject {
 
 export interface IndirectObject extends ParsedObject {
   objectNumber: number;
-  /** The offset of the stream data, if the object is a stream. */
-  streamOffset?: number;
+  generation: number;
+  /** The offset after the value, and after the `stream` line of a stream. */
+  endOffset: number;
+  isStream: boolean;
 }
 
 export function readText(data: ByteSource, offset: number, length: number): string {
@@ -56,7 +58,8 @@ export function parseAt<Result>(
 
 export function parseValue(parser: ObjectParser, window: Uint8Array): ParsedObject {
   const start = parser.offset;
-  const value = parser.parseObject();
+  // An indirect object may be empty.
+  const value = parser.acceptKeyword('endobj') ? PDFNull : parser.parseObject();
   return { value, sourceBytes: window.subarray(start, parser.offset) };
 }
 
@@ -64,16 +67,17 @@ export function parseValue(parser: ObjectParser, window: Uint8Array): ParsedObje
 export function readIndirectObject(data: PdfData, offset: number): IndirectObject {
   return parseAt(data, offset, (parser, window) => {
     const objectNumber = parser.parseInteger();
-    parser.parseInteger();
+    const generation = parser.parseInteger();
     if (!parser.acceptKeyword('obj')) throw createDamagedError(`No object at offset ${offset}`);
-    const object = { objectNumber, ...parseValue(parser, window) };
-    if (!parser.acceptKeyword('stream')) return object;
+    const object = { objectNumber, generation, ...parseValue(parser, window) };
+    if (!parser.acceptKeyword('stream'))
+      return { ...object, isStream: false, endOffset: offset + parser.offset };
 
     let start = parser.offset;
     while (window[start] === CharCodes.Space) start++;
     if (window[start] === CharCodes.CarriageReturn) start++;
     if (window[start] === CharCodes.Newline) start++;
-    return { ...object, streamOffset: offset + start };
+    return { ...object, isStream: true, endOffset: offset + start };
   });
 }
 

@@ -7,6 +7,8 @@ export const MAX_NESTING_DEPTH = 100;
 /** One object without its stream data. */
 export const MAX_OBJECT_SIZE = 4 * MIB;
 export const MAX_XREF_SECTION_COUNT = 2048;
+/** Objects of a file whose xref table is rebuilt. Each adds 20 bytes to the update. */
+export const MAX_REBUILT_OBJECT_COUNT = 1000;
 /** ISO 32000-1 Annex C.2. */
 export const MAX_OBJECT_NUMBER = 8_388_607;
 /** Bytes that follow the last `startxref`. */

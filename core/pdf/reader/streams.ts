@@ -58,7 +58,7 @@ function getFilterItems(resolver: Resolver, dictionary: PDFDict, key: string) {
 }
 
 /** Falls back to a search for `endstream` if `declaredLength` is wrong. */
-function findStreamLength(data: PdfData, offset: number, declaredLength = -1): number {
+export function findStreamLength(data: PdfData, offset: number, declaredLength = -1): number {
   const isCorrect =
     Number.isInteger(declaredLength) &&
     declaredLength >= 0 &&
@@ -69,14 +69,14 @@ function findStreamLength(data: PdfData, offset: number, declaredLength = -1): n
 export function readStream(
   data: PdfData,
   resolver: Resolver,
-  { objectNumber, value: dictionary, streamOffset }: IndirectObject,
+  { objectNumber, value: dictionary, isStream, endOffset }: IndirectObject,
 ): DecodedStream {
-  if (!(dictionary instanceof PDFDict) || streamOffset === undefined) {
+  if (!(dictionary instanceof PDFDict) || !isStream) {
     throw createDamagedError(`Object ${objectNumber} is not a stream`);
   }
-  const length = findStreamLength(data, streamOffset, getNumber(resolver, dictionary, 'Length'));
+  const length = findStreamLength(data, endOffset, getNumber(resolver, dictionary, 'Length'));
   spendBudget(data.budget, 'scannedByteCount', length);
-  let bytes = data.read(streamOffset, length);
+  let bytes = data.read(endOffset, length);
 
   const parameterItems = getFilterItems(resolver, dictionary, 'DecodeParms');
   getFilterItems(resolver, dictionary, 'Filter').forEach((item, index) => {

@@ -11,8 +11,8 @@ import { DIRECT_RESOLVER, getNumber } from './lookup';
 import {
   findSectionEntry,
   FREE_ENTRY,
+  type Xref,
   type XrefEntry,
-  type XrefKind,
   type XrefSection,
 } from './xrefSection';
 import { readXrefStream } from './xrefStream';
@@ -27,18 +27,6 @@ const SECTION_START = /xref|\d+\s+\d+\s+obj/g;
 interface Revision {
   section: XrefSection;
   hiddenSection?: XrefSection;
-}
-
-export interface XrefChain {
-  /** The kind and the offset of the newest section. */
-  kind: XrefKind;
-  offset: number;
-  /** The newest section whose trailer has /Root. */
-  rootSection: XrefSection;
-  isEncrypted: boolean;
-  /** The lowest object number above all that the file uses or reserves. */
-  nextObjectNumber: number;
-  findEntry(objectNumber: number): XrefEntry;
 }
 
 function readStartOffset(data: PdfData): number {
@@ -129,7 +117,7 @@ function findChainEntry(revisions: Revision[], objectNumber: number): XrefEntry 
 }
 
 /** Reads the trailers and subsection headers of every revision, newest first. */
-export function readXrefChain(data: PdfData): XrefChain {
+export function readXrefChain(data: PdfData): Xref {
   const newest = readSection(data, readStartOffset(data));
   const revisions = readRevisions(data, newest.section);
   const sections = revisions.flatMap(({ section, hiddenSection }) =>
@@ -141,7 +129,9 @@ export function readXrefChain(data: PdfData): XrefChain {
   return {
     kind: newest.section.kind,
     offset: newest.offset,
-    rootSection,
+    trailer: rootSection.trailer,
+    trailerBytes: rootSection.trailerBytes,
+    unlistedPositions: [],
     isEncrypted: sections.some(({ trailer }) => trailer.has(PDFName.of('Encrypt'))),
     nextObjectNumber: findNextObjectNumber(sections),
     findEntry: (objectNumber) => findChainEntry(revisions, objectNumber),

@@ -1,4 +1,4 @@
-import type { PDFDict } from 'pdf-lib/cjs/core';
+import type { PDFDict, PDFRef } from 'pdf-lib/cjs/core';
 
 import { createDamagedError, MAX_OBJECT_NUMBER } from './limits';
 
@@ -18,14 +18,36 @@ export interface XrefSubsection {
   readEntry(index: number): XrefEntry;
 }
 
-export interface XrefSection {
-  kind: XrefKind;
+export interface Trailer {
   trailer: PDFDict;
   trailerBytes: Uint8Array;
+}
+
+export interface XrefSection extends Trailer {
+  kind: XrefKind;
   /** As returned by `indexSubsections`. */
   subsections: XrefSubsection[];
   /** The object number of an xref stream, which some producers leave out of its entries. */
   streamNumber?: number;
+}
+
+export interface ObjectPosition {
+  reference: PDFRef;
+  offset: number;
+}
+
+/** The cross-reference data of a whole file. The trailer is the newest one that has /Root. */
+export interface Xref extends Trailer {
+  /** The kind of the newest section. */
+  kind: XrefKind;
+  /** The offset of the newest section, or `undefined` if the file's own data is unusable. */
+  offset: number | undefined;
+  /** The objects that an update must list because no usable section does. */
+  unlistedPositions: ObjectPosition[];
+  isEncrypted: boolean;
+  /** The lowest object number above all that the file uses or reserves. */
+  nextObjectNumber: number;
+  findEntry(objectNumber: number): XrefEntry;
 }
 
 /** Drops empty subsections and sorts the rest for `findSectionEntry`. */

@@ -5,6 +5,7 @@ import { createDamagedError, spendBudget } from './limits';
 import {
   FREE_ENTRY,
   indexSubsections,
+  type Trailer,
   type XrefEntry,
   type XrefSection,
   type XrefSubsection,
@@ -32,25 +33,6 @@ function parseEntry(text: string): XrefEntry {
   return { type: 'uncompressed', offset, generation: Number(match[2]) };
 }
 
-function isEntryOfObjectOne(data: PdfData, entry: XrefEntry): boolean {
-  return (
-    entry.type === 'uncompressed' &&
-    /^\s*1\s+\d+\s+obj/.test(readText(data, entry.offset, HEADER_WINDOW_SIZE))
-  );
-}
-
-/** Some scanners number a table from 1, although its first entry is that of object 0. */
-function createSubsection(
-  data: PdfData,
-  firstNumber: number,
-  count: number,
-  readEntryText: (index: number) => string,
-): XrefSubsection {
-  const readEntry = (index: number) => parseEntry(readEntryText(index));
-  const isShifted = firstNumber === 1 && count > 1 && isEntryOfObjectOne(data, readEntry(1));
-  return { firstNumber: isShifted ? 0 : firstNumber, count, readEntry };
-}
-
 /** Reads only the subsection headers. Returns `undefined` unless the entries have 20 bytes. */
 function readStandardBody(data: PdfData, offset: number): TableBody | undefined {
   const subsections: XrefSubsection[] = [];
@@ -65,7 +47,8 @@ function readStandardBody(data: PdfData, offset: number): TableBody | undefined 
     const count = Number(header[2]);
     const readEntryText = (index: number) => readText(data, start + index * ENTRY_SIZE, ENTRY_SIZE);
     if (count > 0 && !STANDARD_ENTRY.test(readEntryText(count - 1))) return undefined;
-    subsections.push(createSubsection(data, Number(header[1]), count, readEntryText));
+    const readEntry = (index: number) => parseEntry(readEntryText(index));
+    subsections.push({ firstNumber: Number(header[1]), count, readEntry });
     position = start + count * ENTRY_SIZE;
   }
 }
@@ -80,26 +63,33 @@ function readIrregularBody(data: PdfData, offset: number): TableBody {
     if (type) ranges.at(-1)?.entries.push(line);
     else ranges.push({ firstNumber: Number(first), entries: [] });
   }
-  const subsections = ranges.map(({ firstNumber, entries }) =>
-    createSubsection(data, firstNumber, entries.length, (index) => entries[index]!),
-  );
+  const subsections = ranges.map(({ firstNumber, entries }) => ({
+    firstNumber,
+    count: entries.length,
+    readEntry: (index: number) => parseEntry(entries[index]!),
+  }));
   return { subsections, endOffset };
 }
 
-/** `offset` is the position after the `xref` keyword. */
-export function readXrefTable(data: PdfData, offset: number): XrefSection {
-  const body = readStandardBody(data, offset) ?? readIrregularBody(data, offset);
-  const { value, sourceBytes } = parseAt(data, body.endOffset, (parser, window) => {
+/** `offset` is the position of the `trailer` keyword, or of whitespace before it. */
+export function readTrailer(data: PdfData, offset: number): Trailer {
+  const { value, sourceBytes } = parseAt(data, offset, (parser, window) => {
     parser.acceptKeyword('trailer');
     return parseValue(parser, window);
   });
   if (!(value instanceof PDFDict)) {
-    throw createDamagedError(`The trailer at offset ${body.endOffset} is not a dictionary`);
+    throw createDamagedError(`The trailer at offset ${offset} is not a dictionary`);
   }
+  return { trailer: value, trailerBytes: sourceBytes };
+}
+
+/** `offset` is the position after the `xref` keyword. */
+export function readXrefTable(data: PdfData, offset: number): XrefSection {
+  const { subsections, endOffset } =
+    readStandardBody(data, offset) ?? readIrregularBody(data, offset);
   return {
     kind: 'table',
-    trailer: value,
-    trailerBytes: sourceBytes,
-    subsections: indexSubsections(body.subsections),
+    ...readTrailer(data, endOffset),
+    subsections: indexSubsections(subsections),
   };
 }

@@ -3,7 +3,7 @@ import { PDFHexString, PDFRef, PDFString } from 'pdf-lib/cjs/core';
 import { decodeLatin1, encodeLatin1 } from '../bytes';
 import { getItems } from '../reader/lookup';
 import type { PdfReader } from '../reader/PdfReader';
-import type { XrefKind } from '../reader/xrefSection';
+import type { ObjectPosition, XrefKind } from '../reader/xrefSection';
 import { XREF_ENTRY_TYPE } from '../reader/xrefStream';
 import { type AllocateReference, serializeRawStream } from './objects';
 import { formatSourceDictionary, parseSourceDictionary, type SourceDictionary } from './sourceText';
@@ -16,14 +16,10 @@ const STREAM_ENTRY_SIZE = 7;
 /** Entries that describe the previous section itself. The others carry over (ISO 32000-1 §7.5.6). */
 const SECTION_KEYS = ['XRefStm', 'Type', 'W', 'Index', 'Length', 'Filter', 'DecodeParms', 'DL'];
 
-export interface ObjectPosition {
-  reference: PDFRef;
-  offset: number;
-}
-
 export interface XrefPlan {
   kind: XrefKind;
-  previousOffset: number;
+  previousOffset: number | undefined;
+  unlistedPositions: ObjectPosition[];
   trailer: SourceDictionary;
   /** The source text of the first /ID string, which stays the same in every revision. */
   permanentId?: string;
@@ -33,20 +29,24 @@ export interface XrefPlan {
 
 /** Call it after the last object of the update has its reference. */
 export function planXref(reader: PdfReader, allocateReference: AllocateReference): XrefPlan {
-  const { kind, offset, rootSection } = reader.xref;
-  const id = reader.resolve(getItems(reader, rootSection.trailer, 'ID')[0]);
+  const { kind, offset, trailer, trailerBytes, unlistedPositions } = reader.xref;
+  const id = reader.resolve(getItems(reader, trailer, 'ID')[0]);
   return {
     kind,
     previousOffset: offset,
-    trailer: parseSourceDictionary(decodeLatin1(rootSection.trailerBytes)),
+    unlistedPositions,
+    trailer: parseSourceDictionary(decodeLatin1(trailerBytes)),
     permanentId: id instanceof PDFString || id instanceof PDFHexString ? id.toString() : undefined,
     nextObjectNumber: allocateReference().objectNumber,
   };
 }
 
-/** Sorts `positions` and splits them into runs of consecutive object numbers. */
+/** Keeps the last position of each object, and sorts them into runs of consecutive numbers. */
 function groupPositions(positions: ObjectPosition[]): ObjectPosition[][] {
-  const sorted = [...positions].sort(
+  const byNumber = new Map(
+    positions.map((position) => [position.reference.objectNumber, position]),
+  );
+  const sorted = [...byNumber.values()].sort(
     (first, second) => first.reference.objectNumber - second.reference.objectNumber,
   );
   const groups: ObjectPosition[][] = [];
@@ -92,7 +92,7 @@ export function serializeXref(
   const formatTrailer = (changes: Record<string, string>) =>
     formatSourceDictionary(plan.trailer, {
       ...Object.fromEntries(SECTION_KEYS.map((key) => [key, undefined])),
-      Prev: String(plan.previousOffset),
+      Prev: plan.previousOffset?.toString(),
       ID: `[${plan.permanentId ?? revisionId} ${revisionId}]`,
       ...changes,
     });
@@ -100,9 +100,8 @@ export function serializeXref(
 
   if (plan.kind === 'table') {
     const trailer = formatTrailer({ Size: String(plan.nextObjectNumber) });
-    return [
-      encodeLatin1(`${formatTable(groupPositions(positions))}trailer\n${trailer}\n${ending}`),
-    ];
+    const table = formatTable(groupPositions([...plan.unlistedPositions, ...positions]));
+    return [encodeLatin1(`${table}trailer\n${trailer}\n${ending}`)];
   }
 
   const reference = PDFRef.of(plan.nextObjectNumber);

@@ -6,9 +6,9 @@ Prints a JSON array that has, for each FILE, an array with one verdict for each 
 import json
 import sys
 
-from pyhanko.keys import load_cert_from_pemder
 from pyhanko.pdf_utils.reader import PdfFileReader
 from pyhanko.sign import diff_analysis
+from pyhanko.sign.general import load_cert_from_pemder
 from pyhanko.sign.validation import validate_pdf_signature, validate_pdf_timestamp
 from pyhanko_certvalidator import ValidationContext
 
@@ -38,7 +38,10 @@ def get_verdict(signature, root):
         "isIntact": status.intact,
         "isValid": status.valid,
         "isTrusted": status.trusted,
-        "areLaterChangesAllowed": status.docmdp_ok,
+        "areLaterChangesAllowed": (
+            status.modification_level != diff_analysis.ModificationLevel.OTHER
+            and (is_timestamp or status.docmdp_ok)
+        ),
     }
 
 

@@ -175,6 +175,13 @@ describe('the update', () => {
     expect(embedSignature(update, new Uint8Array(0)).length).toBeLessThan(60_000);
   });
 
+  it('embeds the font and uses no transparency or RGB, as PDF/A requires', () => {
+    const update = createUpdateText(createPdf());
+
+    expect(update).toMatch(/\/ToUnicode.*\/FontFile2.*\/CIDSet/s);
+    expect(update).not.toMatch(/\/(ExtGState|SMask|Group)\b| (rg|RG|gs)\n/);
+  });
+
   it('never writes the signer name as PDF syntax', () => {
     const boxContent = { ...UPDATE_OPTIONS.boxContent, signerName: 'Ana) Tj \\ (Injected' };
     const { head } = buildUpdate(createPdf(), { ...UPDATE_OPTIONS, boxContent });

@@ -20,6 +20,10 @@ import { catchAppError } from './signForTest';
 
 const inspectFile = (file: Uint8Array) => inspectPdf(createMemorySource(file));
 
+function shiftOffsets(file: Uint8Array): Uint8Array {
+  return toBytes(toText(file).replace('\n', '\n'.repeat(200)));
+}
+
 const FIELD_MDP = '/Reference [<< /TransformMethod /FieldMDP /TransformParams << /P 1 >> >>]';
 
 describe.each([
@@ -41,8 +45,16 @@ describe.each([
   ['a truncated update', 'damaged', appendRevision(createPdf(), { 4: '(new)' }).slice(0, -60)],
   ['no pages', 'damaged', createPdf({ pageCount: 0 })],
   ['a missing page object', 'damaged', createPdf({ objects: { 22: 'null' } })],
+  ['a repeated page', 'damaged', toBytes(toText(createPdf()).replace('R 22 0 R]', 'R 20 0 R]'))],
   ['a missing catalog', 'damaged', createPdf({ trailer: '/Root 9 0 R' })],
-  ['shifted offsets', 'damaged', toBytes(toText(createPdf()).replace('/Pages 2', '/Pages     2'))],
+  [
+    'wrong offsets in two revisions',
+    'damaged',
+    shiftOffsets(appendRevision(createPdf(), { 4: '1' })),
+  ],
+  ['wrong offsets and object streams', 'damaged', shiftOffsets(createPdf({ xref: 'hybrid' }))],
+  ['wrong offsets of too many objects', 'damaged', shiftOffsets(createPdf({ pageCount: 500 }))],
+  ['wrong offsets and encryption', 'protected', shiftOffsets(createEncryptedPdf())],
 ])('%s', (_, expectedCode, file) => {
   it(`is refused as ${expectedCode} by inspection`, () => {
     expect(catchAppError(() => inspectFile(file))?.code).toBe(expectedCode);
@@ -81,6 +93,15 @@ describe('inspectPdf', () => {
     expect(inspectFile(createCertifiedPdf(permission)).signatureCount).toBe(1);
   });
 
+  it('counts a document timestamp', () => {
+    const file = createSignedPdf({
+      signatureEntries: '/Type /DocTimeStamp',
+      catalogEntries: '/DSS << >>',
+    });
+
+    expect(inspectFile(file).signatureCount).toBe(1);
+  });
+
   it('accepts a signed lock that names only fields', () => {
     const file = createSignedPdf({ fieldEntries: '/Lock << /Action /All >>' });
 
@@ -94,6 +115,13 @@ describe('inspectPdf', () => {
     };
 
     expect(inspectFile(createSignedPdf({ objects })).signatureCount).toBe(1);
+  });
+
+  it('finds an object that the table of a hybrid file lists as free', () => {
+    const freeEntries = `xref\n0 3\n${'0000000000 65535 f \n'.repeat(3)}`;
+    const text = toText(createPdf({ xref: 'hybrid' })).replace(/xref\n0 1\n.*\n/, freeEntries);
+
+    expect(inspectFile(toBytes(text)).pageCount).toBe(2);
   });
 
   it('counts the pages of a long flat list whose /Count is too high', () => {
@@ -111,6 +139,12 @@ describe('readPageLayout', () => {
     const file = createSignedPdf({ pageEntries: '/Rotate 90' });
 
     expect(readBoxes(file)).toEqual([{ x: 24, y: 24, width: 60, height: 180 }]);
+  });
+
+  it('skips a malformed annotation', () => {
+    const file = createPdf({ pageEntries: '/Annots [4 0 R]', objects: { 4: '<< /Rect [NaN] >>' } });
+
+    expect(readBoxes(file)).toEqual([]);
   });
 
   it.each([
