@@ -22,7 +22,7 @@ export default function AboutRoute() {
 
   return (
     <Screen hasGradient header={<Header title={t('about.title')} />}>
-      <View className="items-center pb-2 pt-8">
+      <View className="items-center pb-2 pt-12">
         <AppIcon />
         <Text variant="resultTitle" className="pt-4">
           {t('common.appName')}

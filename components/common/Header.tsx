@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,21 +16,23 @@ export function goBack() {
 
 interface HeaderProps {
   title?: string;
+  action?: ReactNode;
   onBack?(): void;
 }
 
-/** A back arrow, with an optional centred title. */
-export function Header({ title, onBack = goBack }: HeaderProps) {
+/** A back arrow, with an optional centred title and an optional icon button on the right. */
+export function Header({ title, action, onBack = goBack }: HeaderProps) {
   const { t } = useTranslation();
 
   return (
     <View className="min-h-[52px] flex-row items-center px-2.5">
       <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
       {title && (
-        <Text role="heading" variant="rowTitle" className="mr-11 flex-1 text-center">
+        <Text role="heading" variant="rowTitle" className="flex-1 text-center">
           {title}
         </Text>
       )}
+      <View className="w-11">{action}</View>
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function Logo({ size }: { size: number }) {
 export function AppIcon() {
   return (
     <View aria-hidden className="items-center self-center">
-      <Glow size={280} opacity={0.22} />
+      <Glow size={190} opacity={0.34} />
       <View className="h-[88px] w-[88px] items-center justify-center rounded-sheet bg-accent">
         <Logo size={54} />
       </View>

@@ -47,7 +47,7 @@ export function Screen({ header, footer, hasGradient, isForm, children }: Screen
           </View>
         </ScrollView>
         {footer && (
-          <View className="gap-2.5 px-6 pt-2" style={{ paddingBottom: bottomPadding }}>
+          <View className={`gap-2.5 pt-2 ${paddingClass}`} style={{ paddingBottom: bottomPadding }}>
             {footer}
           </View>
         )}

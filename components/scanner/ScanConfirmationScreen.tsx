@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { CardIllustration } from '@/components/common/CardIllustration';
 import { Header, PageTitle } from '@/components/common/Header';
 import { DetailRow, Panel } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
@@ -8,6 +10,7 @@ import { fromMrzBirthDate, fromMrzExpiryDate } from '@/core/mrz/dates';
 import type { MrzAccessKey } from '@/core/mrz/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFinishAccessSetup } from '@/hooks/useFinishAccessSetup';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { formatDate } from '@/locales/formatters';
 import { useServices } from '@/providers/ServicesProvider';
 
@@ -20,6 +23,7 @@ export function ScanConfirmationScreen({ accessKey, onRescan }: ScanConfirmation
   const { t, i18n } = useTranslation();
   const currentDate = useServices().clock.getCurrentDate();
   const finishSetup = useFinishAccessSetup();
+  const isCompact = useIsCompact();
   useAnnouncement(t('scanner.confirmTitle'));
 
   const birthDate = fromMrzBirthDate(accessKey.birthDate, currentDate);
@@ -38,6 +42,11 @@ export function ScanConfirmationScreen({ accessKey, onRescan }: ScanConfirmation
   return (
     <Screen hasGradient header={<Header />} footer={footer}>
       <PageTitle title={t('scanner.confirmTitle')} subtitle={t('scanner.confirmSubtitle')} />
+      {!isCompact && (
+        <View className="items-center pb-6 pt-2">
+          <CardIllustration side="back" width={200} tiltDegrees={-4} />
+        </View>
+      )}
       <Panel>
         <DetailRow label={t('access.documentNumber')} value={accessKey.documentNumber} />
         <DetailRow label={t('access.birthDate')} value={formatDate(i18n, birthDate)} />

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Signature from 'lucide-react-native/icons/signature';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, ScrollView, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
@@ -13,6 +13,7 @@ import type { AsyncValue } from '@/hooks/useAsyncValue';
 import { useServices } from '@/providers/ServicesProvider';
 
 const MAX_BOX_ICON_SIZE = 20;
+const ENLARGEMENT_FACTOR = 2.2;
 
 interface PageProps {
   uri: string;
@@ -23,25 +24,52 @@ interface PageProps {
   onTap?(x: number, y: number): void;
 }
 
+interface PagePreviewProps extends PageProps {
+  layout: AsyncValue<Size>;
+  /** Shows the page at a readable size, in a view that scrolls both ways. */
+  isEnlarged: boolean;
+}
+
 /** One page, as large as the free space allows, under the signature box. */
-export function PagePreview({ layout, ...page }: PageProps & { layout: AsyncValue<Size> }) {
+export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
   const { t } = useTranslation();
   const [area, setArea] = useState<Size>();
   const [renderState, setRenderState] = useState<'loading' | 'ready' | 'failed'>('loading');
 
+  function renderPage() {
+    const pageSize = layout.value;
+    if (!area || !pageSize) return null;
+    const fitScale = Math.min(area.width / pageSize.width, area.height / pageSize.height);
+    const scaledPage = (
+      <ScaledPage
+        {...page}
+        pageSize={pageSize}
+        scale={isEnlarged ? fitScale * ENLARGEMENT_FACTOR : fitScale}
+        onLoad={() => setRenderState('ready')}
+        onError={() => setRenderState('failed')}
+      />
+    );
+    if (!isEnlarged) return scaledPage;
+    return (
+      <ScrollView nestedScrollEnabled style={area}>
+        <ScrollView horizontal>{scaledPage}</ScrollView>
+      </ScrollView>
+    );
+  }
+
   const hasFailed = layout.status === 'failed' || renderState === 'failed';
   return (
-    <View className="min-h-[170px] grow" onLayout={(event) => setArea(event.nativeEvent.layout)}>
+    <View
+      className="min-h-[170px] grow"
+      onLayout={({ nativeEvent }) =>
+        setArea({ width: nativeEvent.layout.width, height: nativeEvent.layout.height })
+      }
+    >
       <View className="absolute inset-0 items-center justify-center">
-        {hasFailed && <EmptyState icon={FileX} title={t('placement.previewFailed')} />}
-        {!hasFailed && area && layout.value && (
-          <ScaledPage
-            {...page}
-            pageSize={layout.value}
-            scale={Math.min(area.width / layout.value.width, area.height / layout.value.height)}
-            onLoad={() => setRenderState('ready')}
-            onError={() => setRenderState('failed')}
-          />
+        {hasFailed ? (
+          <EmptyState icon={FileX} title={t('placement.previewFailed')} />
+        ) : (
+          renderPage()
         )}
         {!hasFailed && renderState === 'loading' && (
           <View

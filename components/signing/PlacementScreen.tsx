@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Signature from 'lucide-react-native/icons/signature';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Header } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
 import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
@@ -38,8 +40,9 @@ export function PlacementScreen(props: PlacementScreenProps) {
   const { signing } = useServices();
   const [fileIndex, setFileIndex] = useState(0);
   const [browsedPageNumber, setBrowsedPageNumber] = useState<number>();
+  const [isEnlarged, setIsEnlarged] = useState(false);
   const overlappedFile = useOverlappedFile(files, placement);
-  useBackButton(onBack);
+  useBackButton(isEnlarged ? () => setIsEnlarged(false) : onBack);
 
   const file = files[fileIndex] ?? firstFile;
   const boxPageNumber = resolvePageNumber(placement.page, file.pageCount);
@@ -69,15 +72,52 @@ export function PlacementScreen(props: PlacementScreenProps) {
   function getHint() {
     if (pageNumber !== boxPageNumber)
       return t('placement.boxOnPage', { pageNumber: boxPageNumber });
-    return placement.mode === 'tap' ? t('placement.tapHint') : undefined;
+    return placement.mode === 'tap' && !isEnlarged ? t('placement.tapHint') : undefined;
   }
 
   const hint = getHint();
+  const preview = (
+    <PagePreview
+      key={`${file.uri}#${pageNumber}`}
+      uri={file.uri}
+      pageNumber={pageNumber}
+      layout={layout}
+      placement={pageNumber === boxPageNumber ? placement : undefined}
+      isEnlarged={isEnlarged}
+      onTap={placement.mode === 'tap' && !isEnlarged ? placeAtPoint : undefined}
+    />
+  );
+  const pagePager = (
+    <Pager unit="Page" number={pageNumber} count={file.pageCount} onChange={setBrowsedPageNumber}>
+      <Text variant="subtitle" tone="muted" className="text-center">
+        {t('placement.pageOfCount', { pageNumber, pageCount: file.pageCount })}
+      </Text>
+      {hint && (
+        <Text variant="caption" tone="accent" className="text-center">
+          {hint}
+        </Text>
+      )}
+    </Pager>
+  );
+  if (isEnlarged) {
+    return (
+      <Screen
+        header={<Header title={t('placement.previewTitle')} onBack={() => setIsEnlarged(false)} />}
+        footer={pagePager}
+      >
+        {preview}
+      </Screen>
+    );
+  }
+
+  const enlargeButton = (
+    <IconButton icon={ZoomIn} label={t('placement.enlarge')} onPress={() => setIsEnlarged(true)} />
+  );
   const fileBadge = <Badge isSingleLine icon={FileText} label={file.fileName} />;
   return (
     <Screen
       isForm
-      header={<Header title={t('placement.title')} onBack={onBack} />}
+      header={<Header title={t('placement.title')} action={enlargeButton} onBack={onBack} />}
       footer={<Button label={t('common.continue')} onPress={onContinue} />}
     >
       {files.length > 1 ? (
@@ -98,29 +138,8 @@ export function PlacementScreen(props: PlacementScreenProps) {
         )
       )}
       <View className="grow">
-        <PagePreview
-          key={`${file.uri}#${pageNumber}`}
-          uri={file.uri}
-          pageNumber={pageNumber}
-          layout={layout}
-          placement={pageNumber === boxPageNumber ? placement : undefined}
-          onTap={placement.mode === 'tap' ? placeAtPoint : undefined}
-        />
-        <Pager
-          unit="Page"
-          number={pageNumber}
-          count={file.pageCount}
-          onChange={setBrowsedPageNumber}
-        >
-          <Text variant="subtitle" tone="muted" className="text-center">
-            {t('placement.pageOfCount', { pageNumber, pageCount: file.pageCount })}
-          </Text>
-          {hint && (
-            <Text variant="caption" tone="accent" className="text-center">
-              {hint}
-            </Text>
-          )}
-        </Pager>
+        {preview}
+        {pagePager}
         <PlacementControls
           placement={placement}
           onChange={changePlacement}

@@ -129,7 +129,9 @@ export const cnr = {
     previousDocument: 'Prethodni dokument',
     nextDocument: 'Sljedeći dokument',
     preview: 'Pregled stranice {{pageNumber}}',
+    previewTitle: 'Pregled',
     box: 'Polje potpisa',
+    enlarge: 'Uvećaj stranicu',
     boxOnPage: 'Potpis je na stranici {{pageNumber}}',
     tapHint: 'Dodirnite stranicu da pomjerite potpis',
     previewFailed: 'Ova stranica se ne može prikazati',
@@ -307,7 +309,7 @@ export const cnr = {
   },
   help: {
     title: 'Pomoć',
-    subtitle: 'Kako držati karticu, gdje su kodovi',
+    subtitle: 'Položaj kartice i kodovi',
     topicGroup: 'Tema',
     detection: {
       tab: 'Kartica nije pronađena',

@@ -125,7 +125,9 @@ export const en = {
     previousDocument: 'Previous document',
     nextDocument: 'Next document',
     preview: 'Preview of page {{pageNumber}}',
+    previewTitle: 'Preview',
     box: 'Signature box',
+    enlarge: 'Enlarge page',
     boxOnPage: 'Signature is on page {{pageNumber}}',
     tapHint: 'Tap the page to move the box',
     previewFailed: 'This page cannot be shown',
@@ -200,7 +202,7 @@ export const en = {
     saved: 'Card access data saved',
   },
   scanner: {
-    instruction: 'Fit the back of your card in the frame',
+    instruction: 'Fit the card’s back in the frame',
     hint: 'The three lines at the bottom must be sharp',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',
@@ -298,7 +300,7 @@ export const en = {
   },
   help: {
     title: 'Help',
-    subtitle: 'Holding the card, finding your codes',
+    subtitle: 'Card position and codes',
     topicGroup: 'Topic',
     detection: {
       tab: 'Card not detected',
@@ -346,7 +348,7 @@ export const en = {
   settings: {
     title: 'Settings',
     appLock: 'App lock',
-    appLockSubtitle: 'Fingerprint, face or passcode',
+    appLockSubtitle: 'Biometrics or passcode',
     notEnrolled: 'Set up a passcode, fingerprint or face unlock in your phone’s settings first.',
     confirmPrompt: 'Confirm that it is you',
     language: 'Language',
