@@ -31,7 +31,7 @@ export interface FileResult {
 /** Returns the length of the content, or undefined while `bytes` is too short to tell. */
 type ContentMeasure = (bytes: Uint8Array) => number | undefined;
 
-export const SELECT_BY_FILE_ID = 0x02;
+const SELECT_BY_FILE_ID = 0x02;
 export const SELECT_BY_NAME = 0x04;
 const SELECT_WITHOUT_RESPONSE = 0x0c;
 

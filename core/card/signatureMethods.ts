@@ -11,20 +11,20 @@ import { ALGORITHM_REFERENCE } from './profile';
 import { MAX_PROTECTED_DATA_LENGTH } from './secureChannel/secureMessaging';
 import { encodeTlv } from './tlv';
 
-export interface SignatureInput {
+interface SignatureInput {
   message: Uint8Array;
   keyReference: number;
   publicKey: PublicKey;
 }
 
-export interface SignatureMethod {
+interface SignatureMethod {
   name: string;
   /** The last command returns the signature. Undefined if the method does not suit the key. */
   createCommands(input: SignatureInput): Command[] | undefined;
 }
 
 /** The control reference templates of ISO 7816-4 §10.3.1. */
-export const Template = {
+const Template = {
   authentication: 0xa4,
   hash: 0xaa,
   signature: 0xb6,
@@ -32,7 +32,7 @@ export const Template = {
 } as const;
 
 /** P1-P2 of PERFORM SECURITY OPERATION (ISO 7816-8 §5.3). */
-export const SecurityOperation = {
+const SecurityOperation = {
   computeSignature: 0x9e9a,
   hash: 0x90a0,
   decipher: 0x8086,

@@ -13,7 +13,7 @@ import { Asn1Tag, encodeTlv } from './tlv';
 import { addTraceNote } from './trace';
 import type { CardSigner } from './types';
 
-export interface VerifiedKey {
+interface VerifiedKey {
   keyReference: number;
   publicKey: PublicKey;
   needsUserConsent: boolean;

@@ -12,7 +12,7 @@ export interface Tlv {
   encoding: Uint8Array;
 }
 
-export interface TlvHeader {
+interface TlvHeader {
   tag: number;
   valueOffset: number;
   /** The offset that follows the value; it may lie beyond the bytes at hand. */

@@ -5,20 +5,20 @@ import { parse } from 'mrz';
 import { findValue } from '../tlv';
 import type { CardPhoto } from '../types';
 
-export interface HolderName {
+interface HolderName {
   surname?: string;
   givenNames?: string;
 }
 
 /** Dates are YYMMDD. */
-export interface MrzData extends HolderName {
+interface MrzData extends HolderName {
   documentNumber?: string;
   birthDate?: string;
   expiryDate?: string;
   optionalData?: string;
 }
 
-export interface PersonalDetails extends HolderName {
+interface PersonalDetails extends HolderName {
   personalNumber?: string;
 }
 
@@ -28,7 +28,7 @@ export const DataGroupFileId = {
   personalDetails: Uint8Array.of(0x01, 0x0b),
 };
 
-export const LdsTag = {
+const LdsTag = {
   dg1: 0x61,
   mrz: 0x5f1f,
   dg2: 0x75,

@@ -21,10 +21,7 @@ function formatDate(date: Date): string | undefined {
 }
 
 /** Needs no PIN. `currentDate` decides the centuries of the MRZ dates. */
-export async function readIdentity(
-  session: CardSession,
-  currentDate = new Date(),
-): Promise<CardIdentity> {
+export async function readIdentity(session: CardSession, currentDate: Date): Promise<CardIdentity> {
   if (!(await session.selectApplication(ICAO_AID))) {
     throw new AppError('unsupportedCard', 'The card has no ICAO application');
   }

@@ -94,10 +94,14 @@ export async function readSecretState(
   return { counter, queryStatus };
 }
 
+export function parseLifeCycle(fcp: Uint8Array): number | undefined {
+  return findUnsigned(fcp, FCP_TAG, LIFE_CYCLE_TAG);
+}
+
 async function readLifeCycle(session: CardSession, aid: Uint8Array): Promise<number | undefined> {
   const command = { ...createSelectApplicationCommand(aid), p2: SELECT_WITH_FCP, le: MAX_LE };
   const { data } = await session.transmit(command);
-  const lifeCycle = findUnsigned(data, FCP_TAG, LIFE_CYCLE_TAG);
+  const lifeCycle = parseLifeCycle(data);
   addTraceNote(session.trace, `Application life cycle ${lifeCycle ?? 'not reported'}`);
   return lifeCycle;
 }

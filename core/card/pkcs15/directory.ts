@@ -12,7 +12,7 @@ export interface ApplicationEntry {
   odfPath?: FilePath;
 }
 
-export interface ObjectDirectory {
+interface ObjectDirectory {
   privateKeys: FilePath[];
   certificates: FilePath[];
   authenticationObjects: FilePath[];

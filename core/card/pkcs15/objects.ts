@@ -43,7 +43,7 @@ export interface PinObject {
 }
 
 /** A biometric template or an authentication key: VERIFY cannot present it. */
-export interface OtherAuthenticationObject {
+interface OtherAuthenticationObject {
   kind: 'other';
   authId: string;
 }

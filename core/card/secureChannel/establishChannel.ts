@@ -20,7 +20,7 @@ export interface ChannelOptions {
   trace: CardTrace;
 }
 
-export interface EstablishedChannel {
+interface EstablishedChannel {
   generation: CardGeneration;
   channel: SecureChannel;
 }

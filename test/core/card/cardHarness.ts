@@ -1,5 +1,6 @@
 /** Runs card operations against a FakeCard, one tap each. */
-import { randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { sha512 } from '@noble/hashes/sha2.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { Instruction, type Command } from '@/core/card/apdu';
 import { openSigner, type SignerOptions } from '@/core/card/operations/openSigner';
@@ -14,7 +15,7 @@ export type CardOptions = Partial<FakeCardOptions>;
 export type TapOptions = Partial<CardSessionOptions>;
 
 const { documentNumber, birthDate, expiryDate, can } = TEST_CREDENTIALS;
-export const MRZ_KEY: AccessKey = { kind: 'mrz', documentNumber, birthDate, expiryDate };
+export const MRZ_KEY = { kind: 'mrz', documentNumber, birthDate, expiryDate } as const;
 export const CAN_KEY: AccessKey = { kind: 'can', can };
 
 export const CURRENT_DATE = new Date('2027-01-15T12:00:00Z');
@@ -23,8 +24,16 @@ export const NEW_PIN = '13572468';
 /** Longer than two SHA-256 blocks, as signed attributes are. */
 export const MESSAGE = Uint8Array.from({ length: 150 }, (_, index) => index);
 
+/** Gives the same bytes, up to 128, for the same calls, so that a failure can be reproduced. */
+function createSeededRandom(seed: string) {
+  let callCount = 0;
+  const generateBlock = () => sha512(utf8ToBytes(`${seed} ${callCount++}`));
+  return (length: number) => concatBytes(generateBlock(), generateBlock()).slice(0, length);
+}
+
 export function createCard(options: CardOptions = {}): FakeCard {
-  return new FakeCard({ credentials: TEST_CREDENTIALS, ...options });
+  const getRandomBytes = createSeededRandom('card');
+  return new FakeCard({ credentials: TEST_CREDENTIALS, getRandomBytes, ...options });
 }
 
 export async function tapCard<Result>(
@@ -38,7 +47,7 @@ export async function tapCard<Result>(
     session = await openCardSession({
       transport: card,
       accessKey: MRZ_KEY,
-      getRandomBytes: randomBytes,
+      getRandomBytes: createSeededRandom('terminal'),
       trace: createCardTrace(),
       ...options,
     });

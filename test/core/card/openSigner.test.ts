@@ -8,7 +8,7 @@ import type { Certificate } from '@/core/cms/types';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import { SIGNING_KEY_REFERENCE } from '@/test/fakes/card/pkcs15Files';
 import { getIntermediateCertificate, getRootCertificate } from '@/test/fakes/testCa';
-import { createEcKey, INTERMEDIATE_KEY } from '@/test/fakes/testKeys';
+import { createEcKey, INTERMEDIATE_KEY, RSA_SIGNING_KEY } from '@/test/fakes/testKeys';
 
 import {
   createCard,
@@ -20,6 +20,9 @@ import {
   tapToSign,
   type CardOptions,
 } from './cardHarness';
+import { cacheMultiplications } from './pointMultiplication';
+
+beforeAll(cacheMultiplications);
 
 /** Checks with OpenSSL, which shares no code with the app or the fake. */
 function isValidSignature({ der }: Certificate, signature: Uint8Array, message = MESSAGE): boolean {
@@ -77,10 +80,13 @@ describe('signing', () => {
     });
   });
 
-  test('rejects a signature that does not verify', async () => {
-    const card = createCard({ signatureFault: 'wrongSignature' });
-    await expect(tapToSign(card)).rejects.toMatchObject({ code: 'invalidSignature' });
-  });
+  test.each([RSA_SIGNING_KEY, createEcKey('P-256')])(
+    'rejects an $type signature that does not verify',
+    async (signingKey) => {
+      const card = createCard({ signingKey, signatureFault: 'wrongSignature' });
+      await expect(tapToSign(card)).rejects.toMatchObject({ code: 'invalidSignature' });
+    },
+  );
 
   test('reports a card that refuses every method, after one VERIFY', async () => {
     const card = createCard({

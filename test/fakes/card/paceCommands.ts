@@ -25,7 +25,7 @@ import { encodeTlv, findUnsigned, findValue } from '@/core/card/tlv';
 import { CURVES } from '@/core/cms/curves';
 
 import { respondWithData, respondWithStatus } from './response';
-import type { ChipContext, FakeCardVariant, ReceivedCommand } from './types';
+import type { CardContent, ChipContext, FakeCardVariant, ReceivedCommand } from './types';
 
 type Point = WeierstrassPoint<bigint>;
 
@@ -46,7 +46,7 @@ function getParameters({ paceKeyBits, paceCurve }: FakeCardVariant): PaceParamet
   return { suite, curve, oid: concatBytes(hexToBytes('04007F000702020402'), Uint8Array.of(arc)) };
 }
 
-export function createCardAccess({ variant, state }: ChipContext): Uint8Array | undefined {
+export function createCardAccess({ variant, state }: CardContent): Uint8Array | undefined {
   if (state.generation === 'old' || !variant.hasCardAccess) return undefined;
   const { oid, curve } = getParameters(variant);
   const fields = [encodeTlv(0x06, oid), encodeTlv(0x02, 2), encodeTlv(0x02, curve.parameterId)];

@@ -7,7 +7,7 @@ import { encodeTlv } from '@/core/card/tlv';
 import { getIntermediateCertificate, getRootCertificate, issueHolderCertificate } from '../testCa';
 import { RSA_IDENTITY_KEY } from '../testKeys';
 import { getHolder } from './ldsFiles';
-import type { ChipContext, Files } from './types';
+import type { CardContent, Files } from './types';
 
 export const IDENTITY_KEY_REFERENCE = 0x81;
 export const SIGNING_KEY_REFERENCE = 0x82;
@@ -64,7 +64,7 @@ function encodePin(label: string, reference: number, flags: number, minLength: n
   );
 }
 
-function createAodf({ variant, state }: ChipContext, pinReference: number, isSigningPin: boolean) {
+function createAodf({ variant, state }: CardContent, pinReference: number, isSigningPin: boolean) {
   const { initialized, changeDisabled, unblockDisabled, unblockingPin, needsPadding } = PinFlag;
   const isTransportPin =
     isSigningPin &&
@@ -85,7 +85,7 @@ function createAodf({ variant, state }: ChipContext, pinReference: number, isSig
   );
 }
 
-function encodeKey({ variant }: ChipContext, isSigningKey: boolean, pinReference: number) {
+function encodeKey({ variant }: CardContent, isSigningKey: boolean, pinReference: number) {
   const isAuthIdUnmatched = variant.aodf === 'unmatchedAuthId' || variant.aodf === 'ambiguousPins';
   const hasUserConsent = isSigningKey && variant.userConsent === 'declared';
   const reference = isSigningKey ? SIGNING_KEY_REFERENCE : IDENTITY_KEY_REFERENCE;
@@ -123,7 +123,7 @@ function encodeCertificateObject({ id, fileId, label }: StoredCertificate): Uint
   );
 }
 
-function issueCertificates({ credentials, variant, state }: ChipContext) {
+function issueCertificates({ credentials, variant, state }: CardContent) {
   const { givenNames: givenName, surname } = getHolder(credentials);
   const options = { givenName, surname, ...VALIDITY_BY_STATE[state.certificateState] };
   const isSwapped = variant.areCertificateFilesSwapped;
@@ -191,7 +191,7 @@ export function createApplicationDirectory(): Uint8Array {
   return padFile(...templates);
 }
 
-export function createPkcs15Applications(context: ChipContext): { generic: Files; eccEid: Files } {
+export function createPkcs15Applications(context: CardContent): { generic: Files; eccEid: Files } {
   const { variant, state } = context;
   const { identity, signing } = issueCertificates(context);
   const authorities = variant.hasChain

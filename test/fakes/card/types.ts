@@ -149,11 +149,15 @@ export type ApplicationName = 'root' | 'generic' | 'eccEid' | 'icao';
 /** File contents by upper-case hex file ID. */
 export type Files = Partial<Record<string, Uint8Array>>;
 
-/** What the command handlers share. The chip loses `selection` and `verifiedRoles` with its power. */
-export interface ChipContext {
+/** What the files of a card are made from. */
+export interface CardContent {
   credentials: FakeCardCredentials;
   variant: FakeCardVariant;
   state: FakeCardState;
+}
+
+/** What the command handlers share. Power loss resets `selection` and `verifiedRoles`. */
+export interface ChipContext extends CardContent {
   log: FakeCardLog;
   selection: { application: ApplicationName; fileId?: string };
   verifiedRoles: Set<ReceivedSecret['role']>;
