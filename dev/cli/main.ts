@@ -17,6 +17,9 @@ async function runCommand(): Promise<void> {
   });
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => process.exit(1));
+
 runCommand().catch((error: Error) => {
   const isUsageError = error instanceof UsageError;
   console.error(`sign: ${error.message}${isUsageError ? `\n\n${USAGE}` : ''}`);
