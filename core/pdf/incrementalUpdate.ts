@@ -183,6 +183,8 @@ export function embedSignature(update: SignatureUpdate, signature: Uint8Array): 
       `The signature needs ${signature.length} bytes, but ${reservedSize} are reserved`,
     );
   }
-  const contents = `<${bytesToHex(signature).padEnd(2 * reservedSize, '0')}>`;
-  return joinBytes([head, encodeLatin1(contents), tail]);
+  const contents = new Uint8Array('<>'.length + 2 * reservedSize).fill(CharCodes.Zero);
+  contents.set(encodeLatin1(`<${bytesToHex(signature)}`));
+  contents[contents.length - 1] = CharCodes.GreaterThan;
+  return joinBytes([head, contents, tail]);
 }

@@ -60,10 +60,15 @@ function readNode(
   return { dictionary, item, parent, indexInParent, depth, kids };
 }
 
-function readKids(resolver: Resolver, node: PageNode, kids: ObjectList): PageNode[] {
-  return Array.from({ length: kids.size() }, (_, index) =>
-    readNode(resolver, kids.get(index), node, index),
-  );
+function forEachKid(
+  resolver: Resolver,
+  node: PageNode,
+  kids: ObjectList,
+  visitKid: (kid: PageNode) => void,
+): void {
+  for (let index = 0; index < kids.size(); index++) {
+    visitKid(readNode(resolver, kids.get(index), node, index));
+  }
 }
 
 function getDeclaredCount(resolver: Resolver, node: PageNode): number {
@@ -71,8 +76,9 @@ function getDeclaredCount(resolver: Resolver, node: PageNode): number {
 }
 
 function sumKidCounts(resolver: Resolver, node: PageNode, kids: ObjectList): number {
-  const counts = readKids(resolver, node, kids).map((kid) => getDeclaredCount(resolver, kid));
-  return counts.reduce((sum, count) => sum + count, 0);
+  let sum = 0;
+  forEachKid(resolver, node, kids, (kid) => (sum += getDeclaredCount(resolver, kid)));
+  return sum;
 }
 
 /** Descends by /Count. Returns `undefined` if a count on the path contradicts the kids. */
@@ -115,7 +121,7 @@ function listPages(resolver: Resolver, root: PageNode): PageNode[] {
       throw createDamagedError(`The page tree lists ${node.item} more than once`);
     }
     visitedNodes.add(node.dictionary);
-    if (node.kids) readKids(resolver, node, node.kids).forEach(visitNode);
+    if (node.kids) forEachKid(resolver, node, node.kids, visitNode);
     else pages.push(node);
   };
   visitNode(root);

@@ -11,7 +11,13 @@ import {
 import ByteStream from 'pdf-lib/cjs/core/parser/ByteStream';
 
 import { decodeLatin1 } from '../bytes';
-import { type Budget, createDamagedError, MAX_NESTING_DEPTH, spendBudget } from './limits';
+import {
+  type Budget,
+  createDamagedError,
+  MAX_NESTING_DEPTH,
+  MAX_PARSE_STEP_COUNT,
+  spendBudget,
+} from './limits';
 import { ReferenceArray } from './ReferenceArray';
 
 /** pdf-lib's containers need a context. It stays empty: PdfReader resolves the references. */
@@ -27,6 +33,24 @@ export interface SourceEntry {
   value: string;
 }
 
+/** pdf-lib builds a token one character at a time, and calls `done` before each. */
+class LimitedByteStream extends ByteStream {
+  private readonly size: number;
+  private stepCount = 0;
+
+  constructor(data: Uint8Array) {
+    super(data);
+    this.size = data.length;
+  }
+
+  override done(): boolean {
+    if (++this.stepCount > MAX_PARSE_STEP_COUNT) {
+      throw createDamagedError(`An object exceeds ${MAX_PARSE_STEP_COUNT} parse steps`);
+    }
+    return this.offset() >= this.size;
+  }
+}
+
 /** pdf-lib's parser with limits, source positions and fast paths. It never reads stream data. */
 export class ObjectParser extends PDFObjectParser {
   private readonly data: Uint8Array;
@@ -34,7 +58,7 @@ export class ObjectParser extends PDFObjectParser {
   private depth = 0;
 
   constructor(data: Uint8Array, budget: Budget) {
-    super(ByteStream.of(data), EMPTY_CONTEXT);
+    super(new LimitedByteStream(data), EMPTY_CONTEXT);
     this.data = data;
     this.budget = budget;
   }

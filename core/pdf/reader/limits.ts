@@ -6,6 +6,8 @@ const MIB = 1024 * 1024;
 export const MAX_NESTING_DEPTH = 100;
 /** One object without its stream data. */
 export const MAX_OBJECT_SIZE = 4 * MIB;
+/** Loop iterations of pdf-lib's parser in one object: about one for each byte that it consumes. */
+export const MAX_PARSE_STEP_COUNT = 600_000;
 export const MAX_XREF_SECTION_COUNT = 2048;
 /** Objects of a file whose xref table is rebuilt. Each adds 20 bytes to the update. */
 export const MAX_REBUILT_OBJECT_COUNT = 1000;
@@ -17,7 +19,7 @@ export const MAX_TRAILING_SIZE = MIB;
 /** Totals for one opened document. They bound the time and memory that a hostile file can take. */
 const BUDGET_LIMITS = {
   /** Output of stream filters. */
-  decodedByteCount: 12 * MIB,
+  decodedByteCount: 8 * MIB,
   /** Text that the parser or a search passes over. */
   scannedByteCount: 16 * MIB,
   /** Parsed values and xref subsections. pdf-lib never frees an interned name or reference. */

@@ -38,7 +38,7 @@ export function resolveDictionary(resolver: Resolver, value: PDFObject | undefin
   return resolved instanceof PDFDict ? resolved : undefined;
 }
 
-export function resolveNumber(resolver: Resolver, value: PDFObject | undefined) {
+function resolveNumber(resolver: Resolver, value: PDFObject | undefined) {
   const resolved = resolver.resolve(value);
   return resolved instanceof PDFNumber ? resolved.asNumber() : undefined;
 }

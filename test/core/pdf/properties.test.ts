@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PDF_ERROR_CODES } from '@/core/errors';
 import { inspectPdf, readPageLayout } from '@/core/pdf/inspect';
