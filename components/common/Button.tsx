@@ -73,19 +73,14 @@ export function TextButton({ label, onPress }: Pick<ButtonProps, 'label' | 'onPr
   );
 }
 
-interface ButtonRowProps {
-  children: ReactNode;
-  minButtonWidth?: number;
-}
-
 /** Equal buttons side by side, which stack when the screen is narrow or the text is large. */
-export function ButtonRow({ children, minButtonWidth = MIN_ROW_BUTTON_WIDTH }: ButtonRowProps) {
+export function ButtonRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {Children.map(children, (child) => (
-        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minButtonWidth * fontScale }}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_ROW_BUTTON_WIDTH * fontScale }}>
           {child}
         </View>
       ))}

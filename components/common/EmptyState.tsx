@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
+
 import { IconDisc } from './Icon';
 import { Text } from './Text';
 
@@ -13,9 +15,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const isCompact = useIsCompact();
+
   return (
-    <View className="grow items-center justify-center gap-1 px-6 py-6">
-      <IconDisc icon={icon} color="muted" />
+    <View className={`grow items-center justify-center gap-1 px-6 ${isCompact ? '' : 'py-6'}`}>
+      {!isCompact && <IconDisc icon={icon} color="muted" />}
       <Text variant="rowTitle" className="pt-2 text-center">
         {title}
       </Text>

@@ -10,7 +10,7 @@ interface FormInputProps<Values extends FieldValues, Output> extends InputProps 
   name: Path<Values>;
 }
 
-/** An Input bound to a form field, with the schema's error translated. */
+/** An Input bound to a form field, with the schema's error translated. An invalid one takes the focus. */
 export function FormInput<Values extends FieldValues, Output>({
   control,
   name,
@@ -18,12 +18,14 @@ export function FormInput<Values extends FieldValues, Output>({
 }: FormInputProps<Values, Output>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   const errorKey = fieldState.error?.message as ValidationKey | undefined;
 
   return (
     <Input
-      value={field.value}
-      onChangeText={field.onChange}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
       error={errorKey && t(`validation.${errorKey}`)}
       {...props}
     />

@@ -17,6 +17,7 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'secureTextEn
   /** Masks the text, and offers to show it. */
   isSecret?: boolean;
   isInSheet?: boolean;
+  ref?(field: Pick<TextInput, 'focus'> | null | undefined): void;
 }
 
 export function Input({ label, error, isSecret = false, isInSheet, ...props }: InputProps) {

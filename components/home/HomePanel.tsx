@@ -21,8 +21,6 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePickPdfs } from '@/hooks/usePickPdfs';
 import { useSigningRequest } from '@/providers/SigningRequestProvider';
 
-const MIN_ACTION_WIDTH = 150;
-
 /** The top of Home: the wordmark, the card and the main actions. */
 export function HomePanel() {
   const { t } = useTranslation();
@@ -74,11 +72,11 @@ export function HomePanel() {
           isBusy={pickSingle.isPending}
           onPress={pickSingle.run}
         />
-        <ButtonRow minButtonWidth={MIN_ACTION_WIDTH}>
+        <ButtonRow>
           <Button
             hasSmallLabel
             variant="secondary"
-            icon={Files}
+            icon={isCompact ? undefined : Files}
             label={t('home.batch')}
             isDisabled={!hasNfc}
             isBusy={pickBatch.isPending}
@@ -87,7 +85,7 @@ export function HomePanel() {
           <Button
             hasSmallLabel
             variant="secondary"
-            icon={IdCard}
+            icon={isCompact ? undefined : IdCard}
             label={t('card.title')}
             isDisabled={!hasNfc}
             onPress={() => router.navigate('/card')}

@@ -60,7 +60,7 @@ export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
   const hasFailed = layout.status === 'failed' || renderState === 'failed';
   return (
     <View
-      className="min-h-[170px] grow"
+      className="min-h-[150px] grow"
       onLayout={({ nativeEvent }) =>
         setArea({ width: nativeEvent.layout.width, height: nativeEvent.layout.height })
       }

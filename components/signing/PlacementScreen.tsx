@@ -16,6 +16,7 @@ import { resolvePageNumber, SIGNATURE_BOX_SIZE } from '@/core/pdf/placement';
 import type { Placement } from '@/core/pdf/types';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useOverlappedFile } from '@/hooks/useOverlappedFile';
 import { useServices } from '@/providers/ServicesProvider';
 import type { InspectedFile } from '@/services/signing/types';
@@ -41,6 +42,7 @@ export function PlacementScreen(props: PlacementScreenProps) {
   const [fileIndex, setFileIndex] = useState(0);
   const [browsedPageNumber, setBrowsedPageNumber] = useState<number>();
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const isCompact = useIsCompact();
   const overlappedFile = useOverlappedFile(files, placement);
   useBackButton(isEnlarged ? () => setIsEnlarged(false) : onBack);
 
@@ -125,7 +127,8 @@ export function PlacementScreen(props: PlacementScreenProps) {
           {fileBadge}
         </Pager>
       ) : (
-        fileBadge
+        // On a short screen, the note about existing signatures takes the badge's space.
+        !(isCompact && file.signatureCount > 0) && fileBadge
       )}
       {overlappedFile ? (
         <Note isWarning message={t('placement.overlap', { fileName: overlappedFile.fileName })} />

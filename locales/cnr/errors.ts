@@ -96,7 +96,7 @@ export const errors = {
   },
   pinBlocked: {
     title: 'PIN je zaključan',
-    message: 'Pogrešan PIN je unesen previše puta. Postavite novi pomoću PUK-a.',
+    message: 'Pogrešan PIN je unesen previše puta. Pomoću PUK-a postavite novi.',
   },
   pukBlocked: {
     title: 'Kartica je blokirana',

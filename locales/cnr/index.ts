@@ -133,7 +133,7 @@ export const cnr = {
     box: 'Polje potpisa',
     enlarge: 'Uvećaj stranicu',
     boxOnPage: 'Potpis je na stranici {{pageNumber}}',
-    tapHint: 'Dodirnite stranicu da pomjerite potpis',
+    tapHint: 'Dodirnite mjesto za potpis',
     previewFailed: 'Ova stranica se ne može prikazati',
     existingSignatures_one: 'Već ima {{count}} potpis, koji ostaje netaknut.',
     existingSignatures_few: 'Već ima {{count}} potpisa, koji ostaju netaknuti.',
@@ -143,7 +143,7 @@ export const cnr = {
   signatureBox: { heading: 'Digitalno potpisao/la' },
   pin: {
     title: 'Unesite PIN kartice',
-    subtitle: 'Šalje se samo kartici i nikada se ne čuva',
+    subtitle: 'Ide samo na karticu i ne čuva se',
     label: 'PIN',
     enteredCount: 'Uneseno cifara: {{length}}',
     deleteDigit: 'Izbriši posljednju cifru',
@@ -196,7 +196,7 @@ export const cnr = {
     storage:
       'Podaci se čuvaju u zaštićenoj memoriji telefona. Oni nijesu PIN i njima se ne može potpisivati.',
     methodGroup: 'Šta unosite',
-    methods: { details: 'Podaci', can: 'CAN', mrz: 'MRZ redovi' },
+    methods: { details: 'Podaci', can: 'CAN', mrz: 'MRZ' },
     hints: {
       details: 'Prepišite ih sa lične karte.',
       can: 'Šestocifreni broj odštampan na novijim karticama.',

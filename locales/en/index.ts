@@ -187,7 +187,7 @@ export const en = {
     manualSubtitle: 'Number and dates, or CAN',
     storage: 'Kept in this phone’s secure storage. It is not your PIN and cannot sign anything.',
     methodGroup: 'What to enter',
-    methods: { details: 'Details', can: 'CAN', mrz: 'MRZ lines' },
+    methods: { details: 'Details', can: 'CAN', mrz: 'MRZ' },
     hints: {
       details: 'Copy these from your ID card.',
       can: 'The 6-digit number printed on newer cards.',

@@ -4,13 +4,13 @@ import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import { test } from './fixtures';
 
 test.describe('with card access data', () => {
-  test.beforeEach(async ({ user }) => {
+  test.beforeEach(async ({ page, user }) => {
     await user.saveCardAccess();
+    await page.reload();
     await user.press('card.title');
   });
 
-  test('Read card', async ({ capture, page, simulator, user }) => {
-    await page.reload();
+  test('Read card', async ({ capture, simulator, user }) => {
     await capture('card-services', 'card.subtitle');
     await user.press('card.read.title');
     await capture('read-tap', 'tap.title.back');
@@ -18,7 +18,7 @@ test.describe('with card access data', () => {
     await capture('read', 'card.read.notSaved');
     await simulator.simulateBackground();
     await capture('read-idle', 'card.read.intro');
-    await simulator.setState({ Variant: 'No personal data' });
+    await simulator.setState({ Variant: 'No photo or DG11' });
     await user.press('card.read.title');
     await user.presentCard();
     await capture('read-unavailable', 'card.read.noPhoto');

@@ -10,10 +10,13 @@ import { test } from './fixtures';
 
 const LONG_NAME = `${'Ugovor o dugoročnom zakupu poslovnog prostora u Podgorici '.repeat(3)}🏠.pdf`;
 
-test.beforeEach(({ user }) => user.saveCardAccess());
-
-test('one document', async ({ app, capture, page, simulator, user }) => {
+// The reload clears the toast of the save.
+test.beforeEach(async ({ page, user }) => {
+  await user.saveCardAccess();
   await page.reload();
+});
+
+test('one document', async ({ app, capture, simulator, user }) => {
   await capture('home-empty', 'home.emptyTitle');
   await user.pickFiles('home.sign');
   await user.waitForHeading('placement.title');

@@ -19,6 +19,7 @@ export const CARD_VARIANTS: Record<string, Partial<FakeCardVariant>> = {
   'CAN only': { pacePasswords: ['can'] },
   '192-byte reads': { maxReadLength: 192 },
   'JPEG photo': { photoFormat: 'jpeg' },
+  'No photo or DG11': { photoFormat: 'none', hasDg11: false },
   'No personal data': { hasIcaoApplication: false },
   'Wrong signature': { signatureFault: 'wrongSignature' },
   Unsupported: { aodf: 'ambiguousPins' },
