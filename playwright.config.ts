@@ -25,6 +25,7 @@ const serveCommand = `node test/e2e/support/serveExport.mjs "${exportDirectory ?
 
 export default defineConfig({
   testDir: 'test/e2e',
+  outputDir: path.join(__dirname, 'test-results'),
   forbidOnly: true,
   fullyParallel: true,
   timeout: 90_000,
@@ -44,6 +45,7 @@ export default defineConfig({
     ? undefined
     : {
         command: exportDirectory ? serveCommand : `npm run preview:export && ${serveCommand}`,
+        cwd: __dirname,
         url: baseURL,
         timeout: EXPORT_TIMEOUT_MS,
       },

@@ -78,8 +78,8 @@ export function createFakePlatform(cardOptions: Partial<FakeCardOptions> = {}) {
     appVersion: '1.0.0',
     getLanguageTags: jest.fn(() => ['en-GB']),
     authenticator: {
-      isEnrolled: jest.fn(async () => true),
-      authenticate: jest.fn(async () => true),
+      isEnrolled: jest.fn(async (): Promise<boolean> => true),
+      authenticate: jest.fn(async (): Promise<boolean> => true),
     },
     camera,
     cardTransport: card,
