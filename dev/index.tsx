@@ -1,7 +1,6 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { Suspense, use } from 'react';
 
 import { RootProvider } from '@/providers/RootProvider';
 
@@ -12,20 +11,11 @@ import { defineCurrentlyFocusedInput } from './preview/standIns/textInputState';
 
 defineBackButton();
 defineCurrentlyFocusedInput();
-const servicesPromise = loadPreviewServices();
 
-function App() {
-  return <RootProvider services={use(servicesPromise)} />;
-}
-
-function Preview() {
-  return (
+void loadPreviewServices().then((services) =>
+  registerRootComponent(() => (
     <PreviewShell>
-      <Suspense>
-        <App />
-      </Suspense>
+      <RootProvider services={services} />
     </PreviewShell>
-  );
-}
-
-registerRootComponent(Preview);
+  )),
+);
