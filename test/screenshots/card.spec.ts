@@ -37,7 +37,8 @@ test.describe('with card access data', () => {
       await simulator.setState(state);
       await user.press('card.status.title');
       await user.presentCard();
-      await capture(`status-${name}`, 'common.done');
+      await user.getControl('button', user.t('common.done')).waitFor();
+      await capture(`status-${name}`);
       await user.press('common.done');
     }
   });
