@@ -1,4 +1,4 @@
-import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
+import NfcManager, { NfcAdapter, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 
 import type { CardTransport } from '@/core/card/CardTransport';
 import { toAppError } from '@/core/errors';
@@ -28,36 +28,38 @@ const READER_MODE_OPTIONS = {
   readerModeDelay: 60_000,
 };
 
+/** Resolves false if the last discovered tag is not ISO-DEP or has left the field. */
+async function connectToTag(): Promise<boolean> {
+  try {
+    await NfcManager.connect([NfcTech.IsoDep]);
+    await NfcManager.setTimeout(TRANSCEIVE_TIMEOUT_MS);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function createAndroidCardTransport(): CardTransport {
   let currentSession: NfcSession = { isCancelled: true };
-  let isRequestPending = false;
-  let pendingClose = Promise.resolve();
+  let stopPolling: (() => void) | undefined;
   let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Resolves false for a tag that is not ISO-DEP or that left the field at once. */
-  async function pollForCard(session: NfcSession): Promise<boolean> {
-    // Restarting reader mode discovers a card that is already in the field.
-    await NfcManager.unregisterTagEvent();
-    await NfcManager.registerTagEvent(READER_MODE_OPTIONS);
-    throwIfCancelled(session);
-
-    isRequestPending = true;
-    const technology = await NfcManager.requestTechnology(NfcTech.IsoDep).finally(() => {
-      isRequestPending = false;
+  /**
+   * Resolves on a discovery or on `stopPolling`. Android reports a tag once, and requestTechnology
+   * would miss one that is discovered before the request reaches native code.
+   */
+  async function pollForTag(): Promise<void> {
+    const discovery = new Promise<void>((resolve) => {
+      stopPolling = resolve;
+      NfcManager.setEventListener(NfcEvents.DiscoverTag, () => resolve());
     });
-    if (technology === null) return false;
-
-    return NfcManager.setTimeout(TRANSCEIVE_TIMEOUT_MS).then(
-      () => true,
-      () => false,
-    );
-  }
-
-  async function cancelRequest(): Promise<void> {
-    // requestTechnology reaches native code one round trip late, so it can overtake a cancel.
-    do {
-      await NfcManager.cancelTechnologyRequest();
-    } while (isRequestPending);
+    // Native calls run in order. The restart discovers a card that is already in the field.
+    await Promise.all([
+      NfcManager.cancelTechnologyRequest(),
+      NfcManager.unregisterTagEvent(),
+      NfcManager.registerTagEvent(READER_MODE_OPTIONS),
+      discovery,
+    ]);
   }
 
   return {
@@ -65,20 +67,14 @@ export function createAndroidCardTransport(): CardTransport {
       const session: NfcSession = { isCancelled: false };
       currentSession = session;
       try {
-        await pendingClose;
         await startNfc();
-        throwIfCancelled(session);
-        clearTimeout(releaseTimer);
-
-        while (!(await pollForCard(session))) {
+        do {
           throwIfCancelled(session);
-          // The failed request stays registered, and blocks a new one.
-          await cancelRequest();
-        }
+          clearTimeout(releaseTimer);
+          await pollForTag();
+          throwIfCancelled(session);
+        } while (!(await connectToTag()));
       } catch (error) {
-        // The library cancels the request itself when the activity is destroyed.
-        if (error instanceof NfcError.UserCancel) session.isCancelled = true;
-        throwIfCancelled(session);
         throw toAppError(error);
       }
       throwIfCancelled(session);
@@ -104,13 +100,13 @@ export function createAndroidCardTransport(): CardTransport {
 
     close() {
       currentSession.isCancelled = true;
+      stopPolling?.();
       clearTimeout(releaseTimer);
       releaseTimer = setTimeout(
         () => void ignoreRejection(NfcManager.unregisterTagEvent()),
         READER_MODE_RELEASE_DELAY_MS,
       );
-      pendingClose = cancelRequest();
-      return pendingClose;
+      return NfcManager.cancelTechnologyRequest();
     },
   };
 }

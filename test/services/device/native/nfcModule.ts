@@ -32,14 +32,14 @@ function createState() {
     /** While true, an APDU gets no answer until the session ends. */
     isCardStalled: false,
     hasRequest: false,
-    requestCallback: undefined as Callback | undefined,
-    apduCallback: undefined as Callback | undefined,
     // Android
     hasSettingsPage: true,
     isSettingsPageOpen: false,
     readerModeOptions: undefined as Record<string, unknown> | undefined,
     transceiveTimeoutMs: 618,
     // iOS
+    requestCallback: undefined as Callback | undefined,
+    apduCallback: undefined as Callback | undefined,
     sheetMessage: undefined as string | undefined,
     sheetErrorMessage: undefined as string | undefined,
     /** The errors with which the next sessions end at once. */
@@ -59,12 +59,14 @@ function answerRequest(error: string | null, technology?: string | null): void {
   callback?.(error, technology);
 }
 
+/** Android reports a tag once: when it enters the field, or when reader mode starts. */
 function discoverTag(): void {
-  if (!nfcState.tag || !nfcState.requestCallback) return;
-  nfcState.isConnected = nfcState.tag.isIsoDep;
-  if (nfcState.isConnected) answerRequest(null, 'IsoDep');
-  // iOS keeps polling; Android answers null and keeps the request registered.
-  else if (Platform.OS === 'android') answerRequest(null, null);
+  if (!nfcState.tag) return;
+  if (nfcState.readerModeOptions) DeviceEventEmitter.emit('NfcManagerDiscoverTag', {});
+  if (nfcState.requestCallback && nfcState.tag.isIsoDep) {
+    nfcState.isConnected = true;
+    answerRequest(null, 'IsoDep');
+  }
 }
 
 /** By default the card echoes each APDU, followed by 9000. */
@@ -101,24 +103,23 @@ const androidMethods = {
     nfcState.isSettingsPageOpen = nfcState.hasSettingsPage;
     callback(null, nfcState.hasSettingsPage);
   },
-  hasTagEventRegistration: (callback: Callback) => callback(null, !!nfcState.readerModeOptions),
   registerTagEvent(options: Record<string, unknown>, callback: Callback) {
     nfcState.readerModeOptions = options;
     callback();
+    discoverTag();
   },
   unregisterTagEvent(callback: Callback) {
     nfcState.readerModeOptions = undefined;
     callback();
   },
-  requestTechnology(_technologies: string[], _options: object, callback: Callback) {
-    if (!nfcState.readerModeOptions) return callback('you should requestTagEvent first');
+  connect(_technologies: string[], callback: Callback) {
     if (nfcState.hasRequest) return callback('You can only issue one request at a time');
-    Object.assign(nfcState, { hasRequest: true, requestCallback: callback });
-    discoverTag();
+    if (!nfcState.tag?.isIsoDep) return callback('unsupported tag api');
+    Object.assign(nfcState, { hasRequest: true, isConnected: true });
+    callback(null, null);
   },
   cancelTechnologyRequest(callback: Callback) {
     Object.assign(nfcState, { hasRequest: false, isConnected: false });
-    answerRequest('cancelled');
     callback();
   },
   setTimeout(timeoutMs: number, callback: Callback) {

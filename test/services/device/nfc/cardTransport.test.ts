@@ -49,6 +49,17 @@ describe('on both platforms', () => {
     expect(await getConnectOutcome()).toBe('resolved');
   });
 
+  it('connects to a card that was in the field before polling began', async () => {
+    presentCard();
+    expect(await getOutcome(transport.connect())).toBe('resolved');
+  });
+
+  it('connects again to a card that stayed in the field after a close', async () => {
+    await connectCard();
+    void transport.close();
+    expect(await getOutcome(transport.connect())).toBe('resolved');
+  });
+
   it('returns the response data followed by the status word', async () => {
     await connectCard();
     expect(await getOutcome(transport.transceive(APDU))).toEqual(Uint8Array.of(...APDU, 0x90, 0));
@@ -61,6 +72,13 @@ describe('on both platforms', () => {
     await getConnectOutcome(count * NATIVE_CALL_DELAY_MS);
     void transport.close();
     expect(await getConnectOutcome()).toBe('cancelled');
+    expect(nfcState.hasRequest).toBe(false);
+  });
+
+  it.each(callCounts)('releases a card after a close at %i native calls', async (count) => {
+    presentCard();
+    await getOutcome(transport.connect(), count * NATIVE_CALL_DELAY_MS);
+    await getOutcome(transport.close());
     expect(nfcState.hasRequest).toBe(false);
   });
 
