@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
+import { TapijaSystem } from '@/modules/tapija-system';
 import type { PickedFile } from '@/services/interfaces';
 
 import { ignoreRejection } from '../promises';
@@ -13,18 +14,30 @@ export interface ExternalFile {
   fileName: string;
 }
 
+/** /var is a link to /private/var. iOS hands over the long form, and `Paths` has the short one. */
+function removePrivatePrefix(uri: string): string {
+  return uri.replace(/^file:\/\/\/private\//, 'file:///');
+}
+
 /** iOS copies an offered file into the app's container: Documents/Inbox or tmp/<app id>-Inbox. */
 function isInboxCopy({ uri }: File): boolean {
-  return uri.startsWith(Paths.document.parentDirectory.uri) && /Inbox\/[^/]+$/.test(uri);
+  const containerUri = removePrivatePrefix(Paths.document.parentDirectory.uri);
+  return removePrivatePrefix(uri).startsWith(containerUri) && /Inbox\/[^/]+$/.test(uri);
+}
+
+function transferFile(sourceUri: string, destination: File): Promise<void> {
+  // expo-file-system copies a pipe as 0 bytes, and rewrites a URI with "//", which voids its grant.
+  if (sourceUri.startsWith('content:')) return TapijaSystem.copyContent(sourceUri, destination.uri);
+
+  const source = new File(sourceUri);
+  return isInboxCopy(source) ? source.move(destination) : source.copy(destination);
 }
 
 async function importFile({ uri, fileName }: ExternalFile): Promise<PickedFile> {
   // The other app chooses `fileName`, so it never becomes part of a path.
   const importedUri = getChildUri(CACHE_DIRECTORIES.imported, `${randomUUID()}.pdf`);
   try {
-    const source = new File(uri);
-    const destination = prepareDestination(importedUri);
-    await (isInboxCopy(source) ? source.move(destination) : source.copy(destination));
+    await transferFile(uri, prepareDestination(importedUri));
   } catch {
     // Reading the missing file reports the failure for this file alone.
     await ignoreRejection(fileStore.delete(importedUri));

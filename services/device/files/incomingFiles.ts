@@ -6,7 +6,7 @@ import { type ExternalFile, importFiles } from './importFiles';
 export interface IncomingSource {
   /** Empties the queue. */
   takeFiles(): Promise<ExternalFile[]>;
-  /** `listener` runs whenever the queue grows. */
+  /** `listener` runs whenever new files are queued. */
   addListener(listener: () => void): void;
 }
 

@@ -6,12 +6,19 @@ import { Platform } from 'react-native';
 import { documentPicker } from '@/services/device/files/documentPicker';
 import { fileStore } from '@/services/device/files/fileStore';
 
-import { CONTAINER_URI, countAppFiles, readFile, writeFile } from '../native/fileSystemModule';
+import {
+  countAppFiles,
+  PRIVATE_CONTAINER_URI,
+  readFile,
+  writeFile,
+} from '../native/fileSystemModule';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const PICKER_URI =
-  Platform.OS === 'ios' ? `${CONTAINER_URI}tmp/me.tapija.app-Inbox/` : 'content://provider/';
+  Platform.OS === 'ios'
+    ? `${PRIVATE_CONTAINER_URI}tmp/me.tapija.app-Inbox/`
+    : 'content://provider/';
 
 /** Without copyToCacheDirectory, iOS gives its own copy and Android a content URI. */
 function offerFile(name: string, content: string, mode?: number) {

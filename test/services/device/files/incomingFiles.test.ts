@@ -11,7 +11,8 @@ import type { IncomingFiles, PickedFile } from '@/services/interfaces';
 import {
   countAppFiles,
   EXTERNAL_URI,
-  fileSystemModule,
+  PIPE_PROVIDER_URI,
+  PRIVATE_CONTAINER_URI,
   readFile,
   writeFile,
 } from '../native/fileSystemModule';
@@ -27,7 +28,7 @@ jest.mock('expo-linking', () => ({
 }));
 
 const isIos = Platform.OS === 'ios';
-const INBOX_URI = `${fileSystemModule.documentDirectory}Inbox/`;
+const INBOX_URI = `${PRIVATE_CONTAINER_URI}Documents/Inbox/`;
 
 beforeEach(() => {
   Object.assign(mockLinking, { lastUrl: null, listeners: [] });
@@ -152,6 +153,11 @@ if (isIos) {
           ['a.pdf', 'two'],
         ],
       ]);
+    });
+
+    it('delivers the content of a provider that streams it through a pipe', async () => {
+      const uri = writeFile(`${PIPE_PROVIDER_URI}1`, 'one');
+      expect(await receiveIntent([{ uri, displayName: 'a.pdf' }])).toEqual([[['a.pdf', 'one']]]);
     });
 
     it("keeps the sender's original", async () => {

@@ -11,8 +11,12 @@ const isIos = Platform.OS === 'ios';
 const rootDirectory = fs.mkdtempSync(path.join(tmpdir(), 'tapija-device-'));
 
 export const CONTAINER_URI = `file://${rootDirectory}/container/`;
+/** iOS names the container under /private in the URLs that it hands over, but not in Paths. */
+export const PRIVATE_CONTAINER_URI = `file:///private${rootDirectory}/container/`;
 /** Outside the app's container. Content URIs resolve to files in it. */
 export const EXTERNAL_URI = `file://${rootDirectory}/external/`;
+/** A content provider that streams its files through a pipe. */
+export const PIPE_PROVIDER_URI = 'content://pipe/';
 
 /** Root ignores mode bits, so the write permission is tested explicitly. */
 const OWNER_WRITE_MODE = 0o200;
@@ -20,7 +24,9 @@ const OWNER_WRITE_MODE = 0o200;
 export function toPath(uri: string): string {
   // java.net.URI refuses these characters in a path.
   if (!isIos && /[[\]|^ ]/.test(uri)) throw new Error(`URISyntaxException: ${uri}`);
-  const fileUri = uri.replace('content://', EXTERNAL_URI);
+  const fileUri = uri
+    .replace('content://', EXTERNAL_URI)
+    .replace(PRIVATE_CONTAINER_URI, CONTAINER_URI);
   const filePath = decodeURIComponent(fileUri.slice('file://'.length));
   // Foundation decomposes a path before it reaches the file system.
   return isIos ? filePath.normalize('NFD') : filePath;
@@ -77,9 +83,9 @@ class FileSystemFile extends FileSystemPath {
   }
 
   async copy(destination: FileSystemFile) {
+    // Android copies as many bytes as the descriptor's size, which is 0 for a pipe.
+    if (this.uri.startsWith(PIPE_PROVIDER_URI)) return destination.create();
     fs.copyFileSync(toPath(this.uri), toPath(destination.uri), fs.constants.COPYFILE_EXCL);
-    // Content is streamed into a new file; a file keeps its permissions.
-    if (this.uri.startsWith('content:')) fs.chmodSync(toPath(destination.uri), 0o600);
   }
 
   async move(destination: FileSystemFile) {

@@ -1,31 +1,31 @@
 /** modules/tapija-system, after its Kotlin and Swift sources. */
-import { chmodSync } from 'node:fs';
+import { chmodSync, readFileSync, writeFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 
 import { toPath } from './fileSystemModule';
 
 export const UPTIME_MS = 123_456;
 
-const queuedUris: string[] = [];
+let pendingUris: string[] = [];
 const displayNames = new Map<string, string | null>();
 const listeners: (() => void)[] = [];
 
 export function resetIntents(): void {
-  queuedUris.length = 0;
+  pendingUris = [];
   listeners.length = 0;
 }
 
 /** Delivers one VIEW, SEND or SEND_MULTIPLE intent. */
 export function sendIntent(files: { uri: string; displayName: string | null }[]): void {
-  for (const { uri, displayName } of files) {
-    queuedUris.push(uri);
-    displayNames.set(uri, displayName);
-  }
+  pendingUris = files.map(({ uri }) => uri);
+  for (const { uri, displayName } of files) displayNames.set(uri, displayName);
   listeners.forEach((listener) => listener());
 }
 
 const androidFunctions = {
-  takeIncomingUris: () => queuedUris.splice(0),
+  takeIncomingUris: () => pendingUris.splice(0),
+  copyContent: async (sourceUri: string, destinationUri: string) =>
+    writeFileSync(toPath(destinationUri), readFileSync(toPath(sourceUri))),
   getDisplayName: async (uri: string) => displayNames.get(uri) ?? null,
   addListener: (_eventName: string, listener: () => void) => void listeners.push(listener),
 };
