@@ -136,6 +136,10 @@ describe('Android activity', () => {
     ]);
   });
 
+  it('leaves a SEND intent intact, which the config plugin of expo-sharing would rewrite', () => {
+    assert.doesNotMatch(readText('app/src/main/res/values/strings.xml'), /share_into_scheme/);
+  });
+
   it('has one instance, so an incoming file cannot start one outside the app lock', async () => {
     assert.equal((await readMainActivity()).$['android:launchMode'], 'singleTask');
   });
@@ -162,6 +166,13 @@ describe('Android build', () => {
 
   it('has the minimum API level that the text recogniser needs', () => {
     assert.match(readText('gradle.properties'), /^android\.minSdkVersion=26$/m);
+  });
+
+  it("bundles ML Kit's model, which a release could not download", () => {
+    const { sourceDir } = linkedPackages.get('react-native-vision-camera-ocr-plus').platforms
+      .android;
+    const gradleScript = fs.readFileSync(path.join(sourceDir, 'build.gradle'), 'utf8');
+    assert.match(gradleScript, /implementation "com\.google\.mlkit:text-recognition:/);
   });
 
   it('links its own scanner libraries and not those of iOS', () => {
