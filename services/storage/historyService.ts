@@ -51,8 +51,7 @@ export function createHistoryService(storage: HistoryStorage): HistoryService {
 
   async function listEntries(): Promise<HistoryEntry[]> {
     const records = await readRecords(keyValueStore, HISTORY_KEY_PREFIX, historyRecordSchema);
-    // iOS lists names in decomposed form.
-    const fileNames = new Set(files.listFileNames('documents').map((name) => name.normalize()));
+    const fileNames = new Set(files.listFileNames('documents'));
     const unreadableNames = new Set(fileNames);
     const documents: SignedDocument[] = [];
     for (const { outputFileName, record } of records) {

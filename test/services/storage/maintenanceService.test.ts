@@ -78,6 +78,23 @@ describe('recoverStorage', () => {
     expect(await cardAccess.getAccess()).toBeNull();
   });
 
+  test('keeps access data if the installation record cannot be read', async () => {
+    const { storage, cardAccess, maintenance } = createContext();
+    await maintenance.recoverStorage();
+    await cardAccess.saveAccess(CAN_KEY);
+    jest.spyOn(storage.keyValueStore, 'getItem').mockRejectedValue(new Error('EIO'));
+    await maintenance.recoverStorage();
+    expect(await cardAccess.getAccess()).toMatchObject(CAN_KEY);
+  });
+
+  test('keeps the file of an interrupted save while the journal cannot be read', async () => {
+    const { storage, history, maintenance } = await crashDuringSave(1);
+    jest.spyOn(storage.keyValueStore, 'getItems').mockRejectedValueOnce(new Error('EIO'));
+    await maintenance.recoverStorage();
+    await maintenance.recoverStorage();
+    expect(await history.listEntries()).toMatchObject([{ status: 'available' }]);
+  });
+
   test('keeps access data at later launches', async () => {
     const { cardAccess, maintenance } = createContext();
     await maintenance.recoverStorage();
