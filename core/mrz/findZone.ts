@@ -67,7 +67,7 @@ function readUpperLine(text: string): string | undefined {
 
   if (checkDigit === '<' || checkDigit === 'K') {
     // A long number continues in the optional data, and its check digit ends that run.
-    if (!/^[^<]{2,}</.test(optionalField)) return undefined;
+    if (number.includes('<') || !/^[^<]{2,}</.test(optionalField)) return undefined;
     return `${header}${number}<${optionalField.replace(/[^<](?=<)/, correctDigits)}`;
   }
   // A number has no filler inside it, so a K that follows one is a filler too.

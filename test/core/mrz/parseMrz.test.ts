@@ -69,6 +69,10 @@ describe('parseMrz', () => {
     expect(parseLines([replaceCharacter(upper, 14, '<'), middle]).ok).toBe(false);
   });
 
+  test('does not join a number that ends in a filler with the optional data', () => {
+    expect(parseLines(createZone({ documentNumber: 'A1234567<0102990' })).ok).toBe(false);
+  });
+
   test('accepts a holder born in 1935 whose card expires in 2066', () => {
     expect(parseLines(createZone({ birthDate: '350630', expiryDate: '660630' })).ok).toBe(true);
   });
