@@ -65,6 +65,11 @@ export const Status = {
   instructionNotSupported: 0x6d00,
 } as const;
 
+/** 65xx and 6F00: the command broke off, as in a weak field, and may have written to the card. */
+export function isExecutionFault(status: number): boolean {
+  return status >> 8 === 0x65 || status === 0x6f00;
+}
+
 export function formatHex(value: number, byteCount = 1): string {
   return value
     .toString(16)

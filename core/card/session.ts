@@ -3,7 +3,14 @@ import { clean } from '@noble/hashes/utils.js';
 
 import { AppError, toAppError } from '@/core/errors';
 
-import { formatHex, Instruction, Status, type Command, type Response } from './apdu';
+import {
+  createStatusError,
+  formatHex,
+  Instruction,
+  Status,
+  type Command,
+  type Response,
+} from './apdu';
 import type { CardTransport } from './CardTransport';
 import { completeExchange, createPlainTransmit } from './exchange';
 import { createSelectApplicationCommand, SELECT_BY_NAME, type FileReader } from './files';
@@ -50,6 +57,14 @@ function isUnprotectedRefusal(command: Command, { data, status }: Response): boo
   return isError && data.length === 0 && !command.hasSecret;
 }
 
+/**
+ * A bare status to the first protected command, or 6882 to any, shows that the card does not take
+ * ICAO secure messaging there. ISO-DEP has a CRC, so another tap would end the same way.
+ */
+function isSecureMessagingRefused({ data, status }: Response, isChannelProven: boolean): boolean {
+  return data.length === 0 && (!isChannelProven || status === Status.secureMessagingNotSupported);
+}
+
 /** Rejects with accessMismatch, mrzRequired, canRequired, unsupportedCard or a transport error. */
 export async function openCardSession(options: CardSessionOptions): Promise<CardSession> {
   const { transport, trace } = options;
@@ -58,6 +73,7 @@ export async function openCardSession(options: CardSessionOptions): Promise<Card
 
   let { channel } = established;
   let isAborted = false;
+  let isChannelProven = false;
   let failure: AppError | undefined;
   let currentAid: Uint8Array | undefined;
   const secrets: Uint8Array[] = [];
@@ -72,7 +88,11 @@ export async function openCardSession(options: CardSessionOptions): Promise<Card
       isAborted = true;
       return response;
     }
+    if (isSecureMessagingRefused(response, isChannelProven)) {
+      throw createStatusError('Secure messaging', response.status);
+    }
     const plainResponse = unprotectResponse(channel, response);
+    isChannelProven = true;
     if (plainResponse.status !== response.status) {
       addTraceNote(trace, `Protected status ${formatHex(plainResponse.status, 2)}`);
     }
@@ -101,11 +121,11 @@ export async function openCardSession(options: CardSessionOptions): Promise<Card
       }
       return response;
     } catch (error) {
-      throw terminate(toAppError(error));
+      throw terminateSession(toAppError(error));
     }
   }
 
-  function terminate(error: AppError): AppError {
+  function terminateSession(error: AppError): AppError {
     wipeKeyPair(channel);
     clean(...secrets);
     failure ??= error;
@@ -129,7 +149,7 @@ export async function openCardSession(options: CardSessionOptions): Promise<Card
       return copy;
     },
     close() {
-      terminate(new AppError('cancelled', 'The card session is closed'));
+      terminateSession(new AppError('cancelled', 'The card session is closed'));
     },
   };
 }

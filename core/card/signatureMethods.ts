@@ -17,7 +17,7 @@ interface SignatureInput {
   publicKey: PublicKey;
 }
 
-interface SignatureMethod {
+export interface SignatureMethod {
   name: string;
   /** The last command returns the signature. Undefined if the method does not suit the key. */
   createCommands(input: SignatureInput): Command[] | undefined;

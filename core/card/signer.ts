@@ -8,7 +8,7 @@ import { AppError, toAppError } from '@/core/errors';
 
 import { Status, type Command, type Response } from './apdu';
 import type { CardSession } from './session';
-import { SIGNATURE_METHODS } from './signatureMethods';
+import { SIGNATURE_METHODS, type SignatureMethod } from './signatureMethods';
 import { Asn1Tag, encodeTlv } from './tlv';
 import { addTraceNote } from './trace';
 import type { CardSigner } from './types';
@@ -18,7 +18,7 @@ interface VerifiedKey {
   publicKey: PublicKey;
   needsUserConsent: boolean;
   /** Presents the PIN that the card has accepted in this session. */
-  reverify(): Promise<void>;
+  reverifyPin(): Promise<void>;
 }
 
 function encodeDerInteger(unsignedBytes: Uint8Array): Uint8Array {
@@ -51,15 +51,15 @@ async function transmitAll(session: CardSession, commands: Command[]): Promise<R
 
 export function createSignFunction(session: CardSession, key: VerifiedKey): CardSigner['sign'] {
   const { keyReference, publicKey } = key;
-  let methods = SIGNATURE_METHODS;
+  let workingMethod: SignatureMethod | undefined;
   let { needsUserConsent } = key;
   let isVerified = true;
   let hasSignedSinceVerify = false;
   let verifyFailure: AppError | undefined;
 
-  async function reverify(): Promise<void> {
+  async function restoreVerification(): Promise<void> {
     try {
-      await key.reverify();
+      await key.reverifyPin();
     } catch (error) {
       verifyFailure = toAppError(error);
       throw verifyFailure;
@@ -69,7 +69,7 @@ export function createSignFunction(session: CardSession, key: VerifiedKey): Card
 
   async function runCommands(commands: Command[]): Promise<Response> {
     if (verifyFailure) throw verifyFailure;
-    if (!isVerified) await reverify();
+    if (!isVerified) await restoreVerification();
 
     const response = await transmitAll(session, commands);
     const isVerificationLost =
@@ -83,7 +83,7 @@ export function createSignFunction(session: CardSession, key: VerifiedKey): Card
 
   return async (message) => {
     let hasInvalidResult = false;
-    for (const method of methods) {
+    for (const method of workingMethod ? [workingMethod] : SIGNATURE_METHODS) {
       const commands = method.createCommands({ message, keyReference, publicKey });
       if (!commands) continue;
       addTraceNote(session.trace, `Signature method ${method.name}`);
@@ -92,14 +92,17 @@ export function createSignFunction(session: CardSession, key: VerifiedKey): Card
 
       const signature = toCmsSignature(publicKey, data);
       if (verifySignature(publicKey, message, signature)) {
-        methods = [method];
+        workingMethod = method;
         return signature;
       }
       addTraceNote(session.trace, 'The result does not verify');
       hasInvalidResult = true;
     }
-    throw hasInvalidResult
-      ? new AppError('invalidSignature', 'No result verifies against the signing certificate')
+    if (hasInvalidResult) {
+      throw new AppError('invalidSignature', 'No result verifies against the signing certificate');
+    }
+    throw workingMethod
+      ? new AppError('communicationError', `The card refuses ${workingMethod.name} after using it`)
       : new AppError('unsupportedCard', 'The card refuses every signature method');
   };
 }

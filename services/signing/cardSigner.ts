@@ -14,13 +14,11 @@ export type RunWithSigner = (
   operation: (signer: CardSigner, reportProgress: CardTap['reportProgress']) => Promise<void>,
 ) => Promise<void>;
 
-/** A failed reconnect is reported as the removal, unless it concerns the PIN or was the user's. */
-const REPORTED_RECONNECT_ERRORS: ErrorCode[] = [
-  'cancelled',
-  'verifyInterrupted',
-  'wrongPin',
-  'pinBlocked',
-];
+/**
+ * A failed reconnect is reported as the removal, unless the user cancelled or the card refused the
+ * PIN. A lost VERIFY is a removal too, because this card has already accepted that PIN.
+ */
+const REPORTED_RECONNECT_ERRORS: ErrorCode[] = ['cancelled', 'wrongPin', 'pinBlocked'];
 
 async function reopenSigner(
   tap: CardTap,

@@ -21,7 +21,10 @@ export interface SignerOptions {
   pin: Uint8Array;
   isLastTryConfirmed: boolean;
   currentDate: Date;
-  /** After a reconnect: the PIN is sent only to the card that has this signing certificate. */
+  /**
+   * After a reconnect: the PIN is sent only to the card that has this signing certificate. The
+   * caller already has the chain, so it is not read again and the signer's is empty.
+   */
   expectedCertificate?: Certificate;
   /** Called just before the PIN is sent. */
   onVerifyStart(): void;
@@ -56,7 +59,7 @@ export async function openSigner(
   }
 
   // Selecting an application can reset a verified PIN, so all reading comes first.
-  const chain = await readChain(session, signingKey);
+  const chain = options.expectedCertificate ? [] : await readChain(session, signingKey);
   const signingPin = await readSigningPin(session, signingKey);
   const state = getCertificateState(signingKey, signingPin, options.currentDate);
   if (state !== 'active') {
@@ -74,7 +77,7 @@ export async function openSigner(
     keyReference: toCardKeyReference(key.reference),
     publicKey: certificate.publicKey,
     needsUserConsent: key.needsUserConsent,
-    reverify: () => reverifyPin(session, signingPin.object, pin),
+    reverifyPin: () => reverifyPin(session, signingPin.object, pin),
   });
   return { certificate, chain, sign };
 }

@@ -4,6 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { AppError } from '@/core/errors';
 import { fromMrzBirthDate, fromMrzExpiryDate } from '@/core/mrz/dates';
 
+import { createStatusError } from '../apdu';
 import { readObjectFile } from '../files';
 import {
   DataGroupFileId,
@@ -25,11 +26,14 @@ export async function readIdentity(session: CardSession, currentDate: Date): Pro
   if (!(await session.selectApplication(ICAO_AID))) {
     throw new AppError('unsupportedCard', 'The card has no ICAO application');
   }
-  const readDataGroup = async (fileId: Uint8Array) =>
+  const readOptionalGroup = async (fileId: Uint8Array) =>
     (await readObjectFile(session, fileId)).content;
-  const mrz = parseMrzGroup(await readDataGroup(DataGroupFileId.mrz));
-  const details = parsePersonalDetails(await readDataGroup(DataGroupFileId.personalDetails));
-  const photo = parseFaceGroup(await readDataGroup(DataGroupFileId.face));
+  const dg1 = await readObjectFile(session, DataGroupFileId.mrz);
+  // DG1 is mandatory (ICAO 9303-10 §4.7.1), so a refusal is no missing field.
+  if (dg1.refusalStatus) throw createStatusError('Reading DG1', dg1.refusalStatus);
+  const mrz = parseMrzGroup(dg1.content);
+  const details = parsePersonalDetails(await readOptionalGroup(DataGroupFileId.personalDetails));
+  const photo = parseFaceGroup(await readOptionalGroup(DataGroupFileId.face));
 
   return {
     generation: session.generation,

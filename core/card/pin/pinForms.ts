@@ -3,7 +3,15 @@ import { clean, concatBytes } from '@noble/hashes/utils.js';
 
 import { AppError } from '@/core/errors';
 
-import { createStatusError, formatHex, Instruction, Status } from '../apdu';
+import {
+  createStatusError,
+  formatHex,
+  Instruction,
+  isExecutionFault,
+  Status,
+  type Command,
+  type Response,
+} from '../apdu';
 import type { PinObject } from '../pkcs15/objects';
 import type { CardSession } from '../session';
 import { addTraceNote } from '../trace';
@@ -12,7 +20,7 @@ interface PinCommand {
   ins: number;
   p1: number;
   /** The values whose concatenation is the data field. */
-  fields: ('secret' | 'newPin')[];
+  fields: [] | ['newPin'] | ['secret', 'newPin'];
 }
 
 export interface PinForm {
@@ -48,6 +56,18 @@ const FORM_REFUSALS: number[] = [
   Status.wrongLength,
 ];
 
+/** Sends a command that holds the new PIN. Without a verdict on it, either PIN may be valid. */
+async function transmitNewPin(session: CardSession, command: Command): Promise<Response> {
+  const message = `Instruction ${formatHex(command.ins)} got no verdict`;
+  const response = await session
+    .transmit({ ...command, hasSecret: true })
+    .catch((cause: unknown) => {
+      throw new AppError('changeInterrupted', message, { cause });
+    });
+  if (isExecutionFault(response.status)) throw new AppError('changeInterrupted', message);
+  return response;
+}
+
 /** Returns the status of the first command that fails, or success. */
 async function runForm(
   session: CardSession,
@@ -58,13 +78,12 @@ async function runForm(
   addTraceNote(session.trace, `PIN form ${form.name}`);
   for (const { ins, p1, fields } of form.commands) {
     const data = concatBytes(...fields.map((field) => values[field]));
+    const command = { ins, p1, p2: reference, data };
     try {
-      const command = { ins, p1, p2: reference, data, hasSecret: fields.length > 0 };
-      const { status } = await session.transmit(command);
+      const { status } = await (fields.length > 0
+        ? transmitNewPin(session, command)
+        : session.transmit(command));
       if (status !== Status.success) return status;
-    } catch (cause) {
-      const message = `Instruction ${formatHex(ins)} got no valid response`;
-      throw new AppError('changeInterrupted', message, { cause });
     } finally {
       clean(data);
     }

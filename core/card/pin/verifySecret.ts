@@ -2,7 +2,7 @@
 import { MAX_TEXT_SECRET_LENGTH } from '@/constants/limits';
 import { AppError, type ErrorCode } from '@/core/errors';
 
-import { createStatusError, formatHex, Status } from '../apdu';
+import { createStatusError, formatHex, isExecutionFault, Status } from '../apdu';
 import type { PinObject } from '../pkcs15/objects';
 import { hasKnownPinCoding, TRANSPORT_STATUSES } from '../profile';
 import type { CardSession } from '../session';
@@ -103,6 +103,10 @@ export async function verifySecret(session: CardSession, attempt: SecretAttempt)
   attempt.onSend?.();
   const status = await transmitVerify(session, attempt.object, attempt.secret);
   if (status === Status.success) return;
+  // A card decrements the counter before it compares, so a lower count would be no verdict here.
+  if (isExecutionFault(status)) {
+    throw new AppError('verifyInterrupted', `VERIFY returned status ${formatHex(status, 2)}`);
+  }
 
   const triesLeft = getTriesLeft(status);
   throw triesLeft === undefined

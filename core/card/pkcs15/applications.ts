@@ -3,8 +3,8 @@ import { equalBytes } from '@noble/curves/utils.js';
 
 import { AppError } from '@/core/errors';
 
-import { createStatusError, formatHex } from '../apdu';
-import { readObjectListFile } from '../files';
+import { createStatusError, formatHex, Status } from '../apdu';
+import { readObjectListFile, type FileResult } from '../files';
 import { ICAO_AID, KNOWN_PKCS15_AIDS, ROOT_AID, toApplicationFileId } from '../profile';
 import type { CardSession } from '../session';
 import { addTraceNote, formatBytes } from '../trace';
@@ -28,6 +28,8 @@ export interface Application {
   privateKeys: PrivateKeyObject[];
   certificates: CertificateObject[];
   authenticationObjects: AuthenticationObject[];
+  /** Set if the card refused a CDF, so that `certificates` may be incomplete. */
+  certificatesError?: AppError;
 }
 
 /** Resolves undefined if the card has no such application, or if it has no ODF. */
@@ -41,6 +43,16 @@ export async function reselectApplication(session: CardSession, aid: Uint8Array)
   if (!(await session.selectApplication(aid))) {
     throw new AppError('unsupportedCard', `SELECT of ${formatBytes(aid)} failed the second time`);
   }
+}
+
+/** Returns undefined if the file was read, or if the card has no such file. */
+export function toRefusalError(
+  fileName: string,
+  { refusalStatus }: FileResult,
+): AppError | undefined {
+  return refusalStatus && refusalStatus !== Status.fileNotFound
+    ? createStatusError(`Reading ${fileName}`, refusalStatus)
+    : undefined;
 }
 
 function readDirectoryFile(session: CardSession, filePath: FilePath) {
@@ -92,6 +104,8 @@ async function readApplication(
 ): Promise<Application | undefined> {
   if (!(await session.selectApplication(aid))) return undefined;
   const odf = await readDirectoryFile(session, odfPath);
+  const odfError = toRefusalError('the ODF', odf);
+  if (odfError) throw odfError;
   if (odf.refusalStatus) return undefined;
 
   const directory = parseObjectDirectory(odf.content);
@@ -108,11 +122,14 @@ async function readApplication(
   for (const note of notes) addTraceNote(session.trace, note);
 
   const certificates: CertificateObject[] = [];
+  let certificatesError: AppError | undefined;
   for (const path of directory.certificates) {
-    // An absent file of CA certificates must not stop signing.
-    certificates.push(...parseCertificateObjects((await readDirectoryFile(session, path)).content));
+    // An unreadable CDF of CA certificates must not stop signing.
+    const cdf = await readDirectoryFile(session, path);
+    certificatesError ??= toRefusalError('a CDF', cdf);
+    certificates.push(...parseCertificateObjects(cdf.content));
   }
-  return { aid, privateKeys, certificates, authenticationObjects };
+  return { aid, privateKeys, certificates, authenticationObjects, certificatesError };
 }
 
 /** Lists the applications of EF.DIR, followed by the known ones that it omits. */

@@ -60,6 +60,7 @@ const NON_REPUDIATION_BIT = 9;
 const TEXT_PIN_TYPES = [1, 2];
 
 const PIN_FLAG_BITS = {
+  local: 1,
   changeDisabled: 2,
   unblockDisabled: 3,
   initialized: 4,
@@ -142,6 +143,7 @@ function parsePin(entry: Tlv, authId: string): PinObject {
     label: Array.from(label, (byte) => String.fromCharCode(byte)).join(''),
     reference: findReference(typeAttributes, PIN_REFERENCE_TAG) ?? 0,
     flags: {
+      local: hasBit(flagBits, PIN_FLAG_BITS.local),
       changeDisabled: hasBit(flagBits, PIN_FLAG_BITS.changeDisabled),
       unblockDisabled: hasBit(flagBits, PIN_FLAG_BITS.unblockDisabled),
       initialized: hasBit(flagBits, PIN_FLAG_BITS.initialized),

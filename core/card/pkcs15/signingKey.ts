@@ -5,7 +5,6 @@ import { parseCertificate } from '@/core/cms/certificate';
 import type { Certificate } from '@/core/cms/types';
 import { AppError } from '@/core/errors';
 
-import { createStatusError, Status } from '../apdu';
 import { readObjectFile } from '../files';
 import { toApplicationFileId } from '../profile';
 import type { CardSession } from '../session';
@@ -13,6 +12,7 @@ import { addTraceNote } from '../trace';
 import {
   listApplications,
   reselectApplication,
+  toRefusalError,
   type Application,
   type ApplicationLoader,
 } from './applications';
@@ -34,11 +34,26 @@ async function readCertificate(
 ): Promise<Certificate | undefined> {
   await reselectApplication(session, aid);
   const fileId = toApplicationFileId(path.path);
-  const { content, refusalStatus } = await readObjectFile(session, fileId, path);
-  if (refusalStatus && refusalStatus !== Status.fileNotFound) {
-    throw createStatusError('Reading a certificate', refusalStatus);
+  const file = await readObjectFile(session, fileId, path);
+  const error = toRefusalError('a certificate', file);
+  if (error) throw error;
+  return file.content.length > 0 ? parseCertificate(file.content) : undefined;
+}
+
+/** Resolves undefined, and adds the error to `errors`, if `read` meets unsupported data. */
+async function skipUnsupported<Value>(
+  session: CardSession,
+  read: Promise<Value | undefined>,
+  errors: AppError[] = [],
+): Promise<Value | undefined> {
+  try {
+    return await read;
+  } catch (error) {
+    if (!(error instanceof AppError) || error.code !== 'unsupportedCard') throw error;
+    addTraceNote(session.trace, `Skipped: ${error.message}`);
+    errors.push(error);
+    return undefined;
   }
-  return content.length > 0 ? parseCertificate(content) : undefined;
 }
 
 /** The declared usage only orders the search, which saves reading the identity certificate. */
@@ -52,26 +67,33 @@ function listKeyCertificates({ privateKeys, certificates }: Application) {
 
 /**
  * Returns the key whose certificate has keyUsage nonRepudiation, preferring a qualified one, and
- * undefined if the card has none.
+ * undefined if the card has none. An unreadable application or certificate is an error unless a
+ * qualified key is found, because it could hold that key.
  */
 export async function findSigningKey(session: CardSession): Promise<SigningKey | undefined> {
   const applicationLoaders = await listApplications(session);
   let unqualifiedKey: SigningKey | undefined;
   let hasApplication = false;
+  let certificatesError: AppError | undefined;
+  const errors: AppError[] = [];
 
   for (const loadApplication of applicationLoaders) {
-    const application = await loadApplication();
+    const application = await skipUnsupported(session, loadApplication(), errors);
     if (!application) continue;
     hasApplication = true;
+    certificatesError ??= application.certificatesError;
 
     for (const { key, object } of listKeyCertificates(application)) {
-      const certificate = await readCertificate(session, application, object);
+      const reading = readCertificate(session, application, object);
+      const certificate = await skipUnsupported(session, reading, errors);
       if (!certificate?.hasNonRepudiation || certificate.isCa) continue;
       const signingKey = { application, key, certificate, applicationLoaders };
       if (certificate.isQualified) return signingKey;
       unqualifiedKey ??= signingKey;
     }
   }
+  if (errors[0]) throw errors[0];
+  if (!unqualifiedKey && certificatesError) throw certificatesError;
   if (!hasApplication) throw new AppError('unsupportedCard', 'No PKCS#15 application is readable');
   return unqualifiedKey;
 }
@@ -95,17 +117,6 @@ function buildChain(certificate: Certificate, candidates: Certificate[]): Certif
   if (!issuer) return [];
   const remainingCandidates = candidates.filter((candidate) => candidate !== issuer);
   return [issuer, ...buildChain(issuer, remainingCandidates)];
-}
-
-/** Resolves undefined if `read` meets data that this app cannot use. */
-async function skipUnsupported<Value>(session: CardSession, read: Promise<Value | undefined>) {
-  try {
-    return await read;
-  } catch (error) {
-    if (!(error instanceof AppError) || error.code !== 'unsupportedCard') throw error;
-    addTraceNote(session.trace, `Skipped in the chain: ${error.message}`);
-    return undefined;
-  }
 }
 
 /** Returns as much of the chain as the card holds: a missing issuer does not stop signing. */

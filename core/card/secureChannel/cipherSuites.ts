@@ -70,21 +70,20 @@ function createTripleDesFunction(type: 'encrypt' | 'decrypt'): CipherSuite['encr
   };
 }
 
-const encryptTripleDes = createTripleDesFunction('encrypt');
-
-/** ISO 9797-1 MAC algorithm 3: single DES in CBC mode, and 3DES for the last block. */
-function computeRetailMac(key: Uint8Array, data: Uint8Array): Uint8Array {
+/** ISO 9797-1 MAC algorithm 3: a DES CBC-MAC, decrypted with the second key and encrypted again. */
+function computeRetailMac(twoKeys: Uint8Array, data: Uint8Array): Uint8Array {
   const iv = new Uint8Array(DES_BLOCK_LENGTH);
-  const options = { type: 'encrypt', key: key.subarray(0, DES_BLOCK_LENGTH), iv } as const;
-  const chain = concatBytes(iv, runDes(DES_CBC, options, data.subarray(0, -DES_BLOCK_LENGTH)));
-  return encryptTripleDes(key, chain.subarray(-DES_BLOCK_LENGTH), data.subarray(-DES_BLOCK_LENGTH));
+  const encryption = { type: 'encrypt', key: twoKeys.subarray(0, DES_BLOCK_LENGTH), iv } as const;
+  const decryption = { type: 'decrypt', key: twoKeys.subarray(DES_BLOCK_LENGTH), iv } as const;
+  const lastBlock = runDes(DES_CBC, encryption, data).subarray(-DES_BLOCK_LENGTH);
+  return runDes(DES_CBC, encryption, runDes(DES_CBC, decryption, lastBlock));
 }
 
 export const TRIPLE_DES: CipherSuite = {
   name: '3DES',
   keyLength: 16,
   blockLength: DES_BLOCK_LENGTH,
-  encrypt: encryptTripleDes,
+  encrypt: createTripleDesFunction('encrypt'),
   decrypt: createTripleDesFunction('decrypt'),
   computeMac: computeRetailMac,
   deriveIv: () => new Uint8Array(DES_BLOCK_LENGTH),

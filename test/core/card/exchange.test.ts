@@ -8,7 +8,7 @@ import { createReplayTransport, type Exchange } from './replayTransport';
 
 const READ: Command = { ins: 0xb0, p1: 0, p2: 0, le: 256 };
 
-async function replay(command: Command, exchanges: Exchange[]) {
+async function replayCommand(command: Command, exchanges: Exchange[]) {
   const transport = createReplayTransport(exchanges);
   const { data, status } = await createPlainTransmit(transport, createCardTrace())(command);
   expect(transport.remainingExchanges).toEqual([]);
@@ -34,7 +34,7 @@ test('joins the parts that 61xx announces', async () => {
     { command: '00C0000000', response: '026101' },
     { command: '00C0000001', response: '039000' },
   ];
-  expect(await replay(READ, exchanges)).toBe('0102039000');
+  expect(await replayCommand(READ, exchanges)).toBe('0102039000');
 });
 
 test('gives up on a card that announces more data for ever', async () => {
@@ -48,10 +48,10 @@ test('repeats a command once with the Le of 6Cxx', async () => {
     { command: '00B0000000', response: '6C02' },
     { command: '00B0000002', response: '6C01' },
   ];
-  expect(await replay(READ, exchanges)).toBe('6C01');
+  expect(await replayCommand(READ, exchanges)).toBe('6C01');
 });
 
 test('does not repeat a command with a secret on 6Cxx', async () => {
   const exchanges = [{ command: '00B0000000', response: '6C02' }];
-  expect(await replay({ ...READ, hasSecret: true }, exchanges)).toBe('6C02');
+  expect(await replayCommand({ ...READ, hasSecret: true }, exchanges)).toBe('6C02');
 });

@@ -7,6 +7,7 @@ import { openSigner } from '@/core/card/operations/openSigner';
 import type { Certificate } from '@/core/cms/types';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import { SIGNING_KEY_REFERENCE } from '@/test/fakes/card/pkcs15Files';
+import type { FakeCard } from '@/test/fakes/FakeCard';
 import { getIntermediateCertificate, getRootCertificate } from '@/test/fakes/testCa';
 import { createEcKey, INTERMEDIATE_KEY, RSA_SIGNING_KEY } from '@/test/fakes/testKeys';
 
@@ -163,6 +164,13 @@ describe('before the PIN is sent', () => {
     await tapToSign(card, 1, { ...createSignerOptions(), expectedCertificate });
     expect(card.log.signatures).toHaveLength(2);
   });
+
+  test('does not read the chain again with expectedCertificate', async () => {
+    const { certificate: expectedCertificate } = await tapToSign(createCard());
+    const card = createCard();
+    await tapToSign(card, 1, { ...createSignerOptions(), expectedCertificate });
+    expect(card.log.reads.filter((read) => /\/002[12]@/.test(read))).toEqual([]);
+  });
 });
 
 describe('a batch', () => {
@@ -204,6 +212,13 @@ describe('a batch', () => {
       await expect(sign(MESSAGE)).rejects.toMatchObject({ code: 'wrongPin' });
     });
     expect(card.log.commands.filter(isVerifyWithSecret)).toHaveLength(2);
+  });
+
+  test('does not report a card as unsupported once it has signed', async () => {
+    const card: FakeCard = createCard({
+      overrideStatus: () => (card.log.signatures.length > 0 ? 0x6f00 : undefined),
+    });
+    await expect(tapToSign(card, 2)).rejects.toMatchObject({ code: 'communicationError' });
   });
 
   test('reports a removal during a repeated VERIFY as cardRemoved', async () => {

@@ -7,7 +7,7 @@ import { findCurveByParameterId } from '@/core/cms/curves';
 type Point = WeierstrassPoint<bigint>;
 
 /** noble freezes its objects, so each is extended in place of a spy. */
-function override<Target extends object>(target: Target, members: Partial<Target>): Target {
+function overrideMembers<Target extends object>(target: Target, members: Partial<Target>): Target {
   return Object.create(target, Object.getOwnPropertyDescriptors(members)) as Target;
 }
 
@@ -16,18 +16,18 @@ export function interceptMultiplication(multiply: (point: Point, scalar: bigint)
   const curve = findCurveByParameterId(DEFAULT_PACE_INFO.parameterId);
   if (!curve) throw new Error('The default PACE curve is missing from CURVES');
 
-  const wrap = (point: Point): Point =>
-    override(point, {
-      multiply: (scalar) => wrap(multiply(point, scalar)),
-      add: (other) => wrap(point.add(other)),
+  const wrapPoint = (point: Point): Point =>
+    overrideMembers(point, {
+      multiply: (scalar) => wrapPoint(multiply(point, scalar)),
+      add: (other) => wrapPoint(point.add(other)),
     });
   const { Point: Original } = curve.ecdsa;
-  const Point = override(Original, {
-    BASE: wrap(Original.BASE),
-    fromAffine: (coordinates) => wrap(Original.fromAffine(coordinates)),
-    fromBytes: (bytes) => wrap(Original.fromBytes(bytes)),
+  const Point = overrideMembers(Original, {
+    BASE: wrapPoint(Original.BASE),
+    fromAffine: (coordinates) => wrapPoint(Original.fromAffine(coordinates)),
+    fromBytes: (bytes) => wrapPoint(Original.fromBytes(bytes)),
   });
-  const replacement = jest.replaceProperty(curve, 'ecdsa', override(curve.ecdsa, { Point }));
+  const replacement = jest.replaceProperty(curve, 'ecdsa', overrideMembers(curve.ecdsa, { Point }));
   return () => replacement.restore();
 }
 

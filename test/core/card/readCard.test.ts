@@ -1,5 +1,8 @@
+import { equalBytes } from '@noble/curves/utils.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { Instruction, Status } from '@/core/card/apdu';
+import { DataGroupFileId } from '@/core/card/lds/dataGroups';
 import { readIdentity } from '@/core/card/operations/readIdentity';
 import type { CardStatus } from '@/core/card/types';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
@@ -82,6 +85,16 @@ describe('readIdentity', () => {
     const bytes = concatBytes(...Array.from({ length: 6 }, () => JPEG_PORTRAIT));
     const { photo } = await tapForIdentity({ photo: bytes });
     expect(Buffer.from(bytes).equals(photo?.bytes ?? new Uint8Array())).toBe(true);
+  });
+
+  test('reports a refused DG1 as unsupported, and not as missing fields', async () => {
+    const reading = tapForIdentity({
+      overrideStatus: ({ ins, data }) =>
+        ins === Instruction.select && data && equalBytes(data, DataGroupFileId.mrz)
+          ? Status.securityStatusNotSatisfied
+          : undefined,
+    });
+    await expect(reading).rejects.toMatchObject({ code: 'unsupportedCard' });
   });
 
   test('reports a card without the ICAO application as unsupported', async () => {

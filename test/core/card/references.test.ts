@@ -17,6 +17,7 @@ function createPin(
     isText: true,
     minLength: 4,
     flags: {
+      local: false,
       changeDisabled: flags.includes('changeDisabled'),
       unblockDisabled: flags.includes('unblockDisabled'),
       initialized: true,

@@ -3,6 +3,7 @@ import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 
 import { Instruction, Status } from '@/core/card/apdu';
 import { GENERIC_AID } from '@/core/card/profile';
+import * as secureMessaging from '@/core/card/secureChannel/secureMessaging';
 import type { CardSession } from '@/core/card/session';
 import { encodeTlv } from '@/core/card/tlv';
 import type { AccessKey } from '@/core/card/types';
@@ -153,6 +154,39 @@ describe('a session', () => {
       session.retainSecret(Uint8Array.of(1, 2, 3)),
     );
     expect(copy).toEqual(new Uint8Array(3));
+  });
+
+  test.each(['new', 'old'] as const)(
+    'wipes the keys of the %s card on close',
+    async (generation) => {
+      const protectSpy = jest.spyOn(secureMessaging, 'protectCommand');
+      await openChannel(createCard({ generation }));
+      const wipedKey = new Uint8Array(16);
+      expect(protectSpy.mock.lastCall?.[0]).toMatchObject({
+        encryptionKey: wipedKey,
+        macKey: wipedKey,
+      });
+      protectSpy.mockRestore();
+    },
+  );
+
+  test.each([
+    ['9000', 1, 'unsupportedCard'],
+    ['6988', 1, 'unsupportedCard'],
+    ['6882', 2, 'unsupportedCard'],
+    ['9000', 2, 'communicationError'],
+    ['6988', 2, 'communicationError'],
+  ])('reports a bare %s to protected command %i as %s', async (status, commandNumber, code) => {
+    let responseCount = 0;
+    const card = createCard({
+      interceptResponse: (response) =>
+        response[0] === 0x99 && ++responseCount === commandNumber ? hexToBytes(status) : response,
+    });
+    const tap = tapCard(card, async (session) => {
+      await session.transmit(command);
+      await session.transmit(command);
+    });
+    await expect(tap).rejects.toMatchObject({ code });
   });
 
   test('sends nothing after close', async () => {

@@ -88,6 +88,7 @@ test('the report has the version, protocols, references and each exchange', asyn
       '00A4040C Lc=11 -> 9000 length=0',
       '# PACEInfo oid=04007F00070202040202 parameterId=13',
       '# Key rsa reference=02 authId=01 nonRepudiation=true userConsent=false',
+      '# PIN reference=01 authId=01 unblockedBy=03 text=true lengths=4..20 flags=initialized',
       '0C200001 Lc=10 -> 63C3 length=14',
       '0C200001 Lc=hidden -> 9000 length=14',
       '# Signature method signDigest',

@@ -148,6 +148,8 @@ test.each([
   ['63C2', 1, 'unsupportedCard'],
   ['6982', 1, 'unsupportedCard'],
   ['6C10', 1, 'unsupportedCard'],
+  ['6581', 1, 'changeInterrupted'],
+  ['6F00', 1, 'changeInterrupted'],
 ])('after %s tries %i form(s) and reports %s', async (status, formCount, code) => {
   const card = createCard(refuseChanges(parseInt(status, 16)));
   await expect(tapToUpdate(card, changePin, createUpdate(pin))).rejects.toMatchObject({ code });
@@ -160,4 +162,16 @@ test('tries no other form after a refusal that has no MAC', async () => {
   const change = tapToUpdate(card, changePin, createUpdate(pin));
   await expect(change).rejects.toMatchObject({ code: 'changeInterrupted' });
   expect(listSecretCommands(card)).toHaveLength(2);
+});
+
+test('does not say that the PIN may have changed if only the counter reset is lost', async () => {
+  const card = createCard({ pinTriesLeft: 0, unblockForm: 'resetThenChange' });
+  const unblocking = tapCard(card, (session) =>
+    // The refused resetWithNew comes first, and then the reset without a PIN.
+    unblockPin(session, createUpdate(puk), () =>
+      card.scheduleRemoval({ atApduIndex: 1, isCommandExecuted: true }),
+    ),
+  );
+  await expect(unblocking).rejects.toMatchObject({ code: 'cardRemoved' });
+  expect(card.getState()).toMatchObject({ pin, pinTriesLeft: 3 });
 });

@@ -74,6 +74,8 @@ describe('a VERIFY status without a count', () => {
     ['6D00', 'unsupportedCard'],
     ['6C08', 'unsupportedCard'],
     ['6984', 'notActivated'],
+    ['6581', 'verifyInterrupted'],
+    ['6F00', 'verifyInterrupted'],
   ])('%s gives %s and no second VERIFY', async (status, code) => {
     const card = createCard(answerVerify(status));
     await expect(tapToSign(card)).rejects.toMatchObject({ code });
@@ -110,6 +112,17 @@ test('sends no PIN to a card that claims it is verified but has no counter', asy
   });
   await expect(tapToSign(card)).rejects.toMatchObject({ code: 'unsupportedCard' });
   expect(listSecretCommands(card)).toEqual([]);
+});
+
+test('takes the protected status from a card whose outer status is always 9000', async () => {
+  const card = createCard({
+    interceptResponse: (response) =>
+      response[0] === 0x99 ? Uint8Array.of(...response.subarray(0, -2), 0x90, 0x00) : response,
+  });
+  await expect(tapToSign(card, 1, createSignerOptions(WRONG_SECRET))).rejects.toMatchObject({
+    code: 'wrongPin',
+    details: { triesLeft: 2 },
+  });
 });
 
 test('does not take a try counter that has no MAC', async () => {

@@ -50,7 +50,7 @@ export function createChip(card: Omit<ChipContext, 'selection' | 'verifiedRoles'
   const signatures = createSignatureCommands(context);
 
   const fileHandlers: Handlers = {
-    [Instruction.select]: files.select,
+    [Instruction.select]: files.selectFile,
     [Instruction.readBinary]: files.readBinary,
     [Instruction.readBinaryOdd]: files.readBinary,
   };
@@ -67,7 +67,7 @@ export function createChip(card: Omit<ChipContext, 'selection' | 'verifiedRoles'
   };
   const protectedHandlers: Handlers = {
     ...fileHandlers,
-    [Instruction.verify]: pins.verify,
+    [Instruction.verify]: pins.verifySecret,
     [Instruction.changeReferenceData]: pins.changeReferenceData,
     [Instruction.resetRetryCounter]: pins.resetRetryCounter,
     [Instruction.getData]: pins.getData,
@@ -76,7 +76,7 @@ export function createChip(card: Omit<ChipContext, 'selection' | 'verifiedRoles'
     [Instruction.internalAuthenticate]: signatures.internalAuthenticate,
   };
 
-  function execute(command: ReceivedCommand): Response {
+  function executeCommand(command: ReceivedCommand): Response {
     log.commands.push(command);
     const overriddenStatus = variant.overrideStatus?.(command);
     if (overriddenStatus !== undefined) return respondWithStatus(overriddenStatus);
@@ -102,7 +102,7 @@ export function createChip(card: Omit<ChipContext, 'selection' | 'verifiedRoles'
       setChannel(undefined);
       return respondWithStatus(Status.secureMessagingObjectIncorrect);
     }
-    const response = execute({ ...command, isProtected: true });
+    const response = executeCommand({ ...command, isProtected: true });
     const sw1 = response.status >> 8;
     if (variant.hasUnprotectedErrors && sw1 >= 0x64 && sw1 <= 0x6f) {
       setChannel(undefined);
@@ -111,7 +111,7 @@ export function createChip(card: Omit<ChipContext, 'selection' | 'verifiedRoles'
     return protectResponse(channel, command.ins, response);
   }
 
-  function respond(command: Command | undefined): Response {
+  function respondToCommand(command: Command | undefined): Response {
     const remainder = pendingResponse;
     pendingResponse = undefined;
     if (!command) return respondWithStatus(Status.wrongLength);
@@ -120,12 +120,12 @@ export function createChip(card: Omit<ChipContext, 'selection' | 'verifiedRoles'
 
     // A plain command ends secure messaging (ICAO 9303-11 §9.8.3).
     if (channel) setChannel(undefined);
-    return execute({ ...command, isProtected: false });
+    return executeCommand({ ...command, isProtected: false });
   }
 
   return {
     processApdu(apdu) {
-      const { data, status } = respond(parseCommand(apdu));
+      const { data, status } = respondToCommand(parseCommand(apdu));
       if (data.length <= MAX_LE) return encodeResponse({ data, status });
 
       pendingResponse = { data: data.subarray(MAX_LE), status };

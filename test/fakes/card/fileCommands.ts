@@ -59,7 +59,7 @@ export function createFileCommands(context: ChipContext) {
     return respondWithData(encodeTlv(0x62, ...fields));
   }
 
-  function select({ p1, p2, data = new Uint8Array(), le }: ReceivedCommand): Response {
+  function selectFile({ p1, p2, data = new Uint8Array(), le }: ReceivedCommand): Response {
     if (p2 === 0x0c && le !== undefined) return respondWithStatus(Status.wrongLength);
     if (p1 === 0x04) return selectApplication(data, p2 === 0x04);
     if (p1 !== 0x02 || p2 !== 0x0c) return respondWithStatus(Status.incorrectParameters);
@@ -96,5 +96,5 @@ export function createFileCommands(context: ChipContext) {
     };
   }
 
-  return { select, readBinary };
+  return { selectFile, readBinary };
 }

@@ -75,7 +75,7 @@ export function createPinCommands(context: ChipContext) {
     return Status.success;
   }
 
-  function verify(role: Role, { p1, data }: ReceivedCommand): number {
+  function verifySecret(role: Role, { p1, data }: ReceivedCommand): number {
     if (p1 !== 0) return Status.incorrectParameters;
     return data ? compareSecret(role, data) : queryCounter(role);
   }
@@ -131,7 +131,7 @@ export function createPinCommands(context: ChipContext) {
   }
 
   return {
-    verify: createHandler(verify),
+    verifySecret: createHandler(verifySecret),
     changeReferenceData: createHandler(changeReferenceData),
     resetRetryCounter: createHandler(resetRetryCounter),
     getData,

@@ -76,7 +76,10 @@ export function createSignatureCommands(context: ChipContext) {
   }
 
   /** `compute` returns undefined for an input that the method does not take. */
-  function sign(method: Method, compute: (key: TestKey) => Uint8Array | undefined): Response {
+  function signWithMethod(
+    method: Method,
+    compute: (key: TestKey) => Uint8Array | undefined,
+  ): Response {
     if (environment?.method !== method || !findKey(environment.reference)) {
       return respondWithStatus(Status.conditionsNotSatisfied);
     }
@@ -92,7 +95,7 @@ export function createSignatureCommands(context: ChipContext) {
     return respondWithData(isWrong ? signature.reverse() : signature);
   }
 
-  function hash(data: Uint8Array | undefined): Response {
+  function finishHash(data: Uint8Array | undefined): Response {
     const hashState = findValue(data, 0x90);
     const lastBlock = findValue(data, 0x80);
     if (!isHashEnvironmentSet) return respondWithStatus(Status.conditionsNotSatisfied);
@@ -106,19 +109,19 @@ export function createSignatureCommands(context: ChipContext) {
   function computeSignature(data: Uint8Array | undefined): Response {
     const digest = pendingDigest;
     pendingDigest = undefined;
-    if (!data) return sign('lastRoundOnCard', (key) => digest && signDigest(key, digest));
-    return sign('signDigest', (key) =>
+    if (!data) return signWithMethod('lastRoundOnCard', (key) => digest && signDigest(key, digest));
+    return signWithMethod('signDigest', (key) =>
       variant.signatureFault === 'rehash'
         ? signDigest(key, sha256(data), 'compact')
         : signInput(key, data),
     );
   }
 
-  function decipher({ cla, data = new Uint8Array() }: ReceivedCommand): Response {
+  function decipherBlock({ cla, data = new Uint8Array() }: ReceivedCommand): Response {
     const input = concatBytes(chainedData, data);
     chainedData = cla === CLA_CHAINING ? input : new Uint8Array();
     if (cla === CLA_CHAINING) return respondWithData();
-    return sign('rawRsa', (key) =>
+    return signWithMethod('rawRsa', (key) =>
       key.type === 'rsa' && input[0] === 0x81 && input.length === 1 + key.modulusLength
         ? applyRsaPrivateKey(key, input.subarray(1))
         : undefined,
@@ -127,14 +130,14 @@ export function createSignatureCommands(context: ChipContext) {
 
   function performSecurityOperation(command: ReceivedCommand): Response {
     const operation = (command.p1 << 8) | command.p2;
-    if (operation === 0x90a0) return hash(command.data);
+    if (operation === 0x90a0) return finishHash(command.data);
     if (operation === 0x9e9a) return computeSignature(command.data);
-    if (operation === 0x8086) return decipher(command);
+    if (operation === 0x8086) return decipherBlock(command);
     return respondWithStatus(Status.incorrectParameters);
   }
 
   function internalAuthenticate({ data }: ReceivedCommand): Response {
-    return sign('internalAuthenticate', (key) => data && signInput(key, data));
+    return signWithMethod('internalAuthenticate', (key) => data && signInput(key, data));
   }
 
   return { setEnvironment, performSecurityOperation, internalAuthenticate };

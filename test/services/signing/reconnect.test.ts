@@ -1,4 +1,5 @@
 import { CARD_RECONNECT_TIMEOUT_MS } from '@/constants/limits';
+import { Instruction } from '@/core/card/apdu';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import { createEcKey } from '@/test/fakes/testKeys';
 
@@ -82,6 +83,21 @@ describe('a tag loss in a batch', () => {
     const services = await createDroppingServices();
     services.beforeReconnect(() => services.fakeCard.setState({ pin: `${TEST_CREDENTIALS.pin}7` }));
     expect(getOutcomes(await signNewFiles(services, 2))).toEqual(['signed', 'wrongPin']);
+  });
+
+  it('is a removal if the second VERIFY is lost, because the PIN is known to be right', async () => {
+    const services = await createDroppingServices();
+    const { fakeCard } = services;
+    services.beforeReconnect(() =>
+      fakeCard.setVariant({
+        overrideStatus({ ins, data }) {
+          // The counter is read just before the PIN is sent.
+          if (ins === Instruction.verify && !data) fakeCard.scheduleRemoval({ atApduIndex: 0 });
+          return undefined;
+        },
+      }),
+    );
+    expect(getOutcomes(await signNewFiles(services, 2))).toEqual(['signed', 'cardRemoved']);
   });
 
   it('ends at a cancel during the polling', async () => {
