@@ -13,7 +13,7 @@ export function useAsyncAction<Arguments extends unknown[] = []>(
   const isRunning = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
-  function run(...values: Arguments): void {
+  function runAction(...values: Arguments): void {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -25,5 +25,5 @@ export function useAsyncAction<Arguments extends unknown[] = []>(
       });
   }
 
-  return { run, isPending };
+  return { runAction, isPending };
 }

@@ -7,21 +7,24 @@ export type AsyncValue<Value> =
   | { status: 'ready'; value: Value }
   | { status: 'failed'; value?: undefined; error: AppError };
 
-/** Calls `load` whenever its identity changes, and reports only the outcome of the latest call. */
-export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Value> {
-  const [outcome, setOutcome] = useState<{ load: typeof load; state: AsyncValue<Value> }>();
+/** Calls `loadValue` whenever its identity changes, and reports only the outcome of the latest call. */
+export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValue<Value> {
+  const [outcome, setOutcome] = useState<{
+    loadValue: typeof loadValue;
+    state: AsyncValue<Value>;
+  }>();
 
   useEffect(() => {
     let isLatest = true;
-    const settle = (state: AsyncValue<Value>) => isLatest && setOutcome({ load, state });
-    load().then(
-      (value) => settle({ status: 'ready', value }),
-      (error: unknown) => settle({ status: 'failed', error: toAppError(error) }),
+    const reportState = (state: AsyncValue<Value>) => isLatest && setOutcome({ loadValue, state });
+    loadValue().then(
+      (value) => reportState({ status: 'ready', value }),
+      (error: unknown) => reportState({ status: 'failed', error: toAppError(error) }),
     );
     return () => {
       isLatest = false;
     };
-  }, [load]);
+  }, [loadValue]);
 
-  return outcome?.load === load ? outcome.state : { status: 'loading' };
+  return outcome?.loadValue === loadValue ? outcome.state : { status: 'loading' };
 }

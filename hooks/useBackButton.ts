@@ -2,9 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Replaces Android's back button while the screen is focused. The handler mounted last wins. */
+import { useIsLocked } from '@/providers/appLockContexts';
+
+/** Replaces Android's back button on a focused, unlocked screen. The handler mounted last wins. */
 export function useBackButton(handler: (() => void) | undefined): void {
-  const isEnabled = useIsFocused() && handler !== undefined;
+  const isLocked = useIsLocked();
+  const isEnabled = useIsFocused() && !isLocked && handler !== undefined;
   const onBack = useEffectEvent(() => handler?.());
 
   useEffect(() => {

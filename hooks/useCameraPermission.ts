@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useSystemSheet } from '@/providers/appLockContexts';
 import { useServices } from '@/providers/ServicesProvider';
 import type { CameraPermission } from '@/services/interfaces';
 
@@ -8,11 +9,15 @@ import { useAppStateChange } from './useAppStateChange';
 /** Asks on mount. `permission` is undefined until the system answers. */
 export function useCameraPermission() {
   const { camera } = useServices();
+  const runWithSystemSheet = useSystemSheet();
   const [permission, setPermission] = useState<CameraPermission>();
 
   const requestPermission = useCallback(
-    () => void camera.requestPermission().then(setPermission, () => setPermission('denied')),
-    [camera],
+    () =>
+      void runWithSystemSheet(() => camera.requestPermission()).then(setPermission, () =>
+        setPermission('denied'),
+      ),
+    [camera, runWithSystemSheet],
   );
   useEffect(() => requestPermission(), [requestPermission]);
 

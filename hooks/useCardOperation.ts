@@ -20,32 +20,32 @@ export function useCardOperation<Result>() {
   const { haptics } = useServices();
   const showToast = useToast();
   const [state, setState] = useState<CardOperationState<Result>>({ status: 'idle' });
-  const { progress, runTap, cancel } = useCardTap();
-  const requirePrerequisites = useCardPrerequisites(fail);
+  const { progress, runTap, cancelTap } = useCardTap();
+  const { requirePrerequisites, discardPendingStart } = useCardPrerequisites(showFailure);
 
-  function fail(error: AppError) {
+  function showFailure(error: AppError) {
     if (error.code === 'cancelled') return showToast(t('errors.cancelled.title'), 'info');
     haptics.play('error');
     setState({ status: 'failed', error });
   }
 
-  function reset() {
+  function clearOutcome() {
     setState({ status: 'idle' });
   }
 
-  function start(operation: (options: TapOptions) => Promise<Result>) {
+  function startOperation(operation: (options: TapOptions) => Promise<Result>) {
     requirePrerequisites(() => {
-      reset();
+      clearOutcome();
       void runTap(async (options) => {
         try {
           setState({ status: 'succeeded', result: await operation(options) });
           haptics.play('success');
         } catch (error) {
-          fail(toAppError(error));
+          showFailure(toAppError(error));
         }
       });
     });
   }
 
-  return { state, progress, start, cancel, reset };
+  return { state, progress, startOperation, discardPendingStart, cancelTap, clearOutcome };
 }

@@ -4,12 +4,12 @@ import { useCallback, useRef } from 'react';
 import { AppError, toAppError } from '@/core/errors';
 import { useServices } from '@/providers/ServicesProvider';
 
-/**
- * Returns a function that calls `onReady` once NFC is on and card access data is saved, so that
- * nobody enters a PIN in vain. Without access data it opens the setup and continues after a save.
- */
+import { useScreenActivity } from './useScreenActivity';
+
+/** Checks NFC and the card access data before a PIN is requested or a card operation starts. */
 export function useCardPrerequisites(onError: (error: AppError) => void) {
   const { cardAccess, nfc } = useServices();
+  const isScreenActive = useScreenActivity();
   const isChecking = useRef(false);
   const resumeAfterSetup = useRef<() => Promise<void>>(undefined);
 
@@ -27,12 +27,15 @@ export function useCardPrerequisites(onError: (error: AppError) => void) {
     throw new AppError(code, `Expected NFC state "enabled", got "${state}"`);
   }
 
-  async function check(onReady: () => void, onMissingAccess?: () => void) {
+  async function checkPrerequisites(onReady: () => void, onMissingAccess?: () => void) {
     if (isChecking.current) return;
     isChecking.current = true;
     try {
       await assertNfcEnabled();
-      if (await cardAccess.getAccess()) onReady();
+      const access = await cardAccess.getAccess();
+      // An operation that started on an inactive screen could be neither seen nor cancelled.
+      if (!isScreenActive()) return;
+      if (access) onReady();
       else onMissingAccess?.();
     } catch (error) {
       onError(toAppError(error));
@@ -41,10 +44,18 @@ export function useCardPrerequisites(onError: (error: AppError) => void) {
     }
   }
 
-  return function requirePrerequisites(onReady: () => void): void {
-    void check(onReady, () => {
-      resumeAfterSetup.current = () => check(onReady);
+  /** Without access data, opens the setup and calls `onReady` after a save. */
+  function requirePrerequisites(onReady: () => void): void {
+    void checkPrerequisites(onReady, () => {
+      resumeAfterSetup.current = () => checkPrerequisites(onReady);
       router.navigate('/access');
     });
-  };
+  }
+
+  /** Drops the `onReady` that waits for the setup, along with any secret in its closure. */
+  function discardPendingStart(): void {
+    resumeAfterSetup.current = undefined;
+  }
+
+  return { requirePrerequisites, discardPendingStart };
 }

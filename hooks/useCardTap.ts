@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ANTENNA_POSITION } from '@/constants/antenna';
 import { formatError } from '@/locales/formatters';
 import { formatProgress } from '@/locales/progressText';
-import { useSystemSheet } from '@/providers/AppLockProvider';
+import { useSystemSheet } from '@/providers/appLockContexts';
 import { useServices } from '@/providers/ServicesProvider';
-import { ANTENNA_POSITION } from '@/constants/antenna';
 import type { CardProgress, TapOptions } from '@/services/card/types';
 
 import { useOnBackground } from './useAppStateChange';
@@ -18,15 +18,15 @@ export function useCardTap() {
   const controller = useRef<AbortController>(undefined);
   const [progress, setProgress] = useState<CardProgress>();
 
-  function cancel() {
+  function cancelTap() {
     controller.current?.abort();
   }
 
-  useEffect(() => cancel, []);
+  useEffect(() => cancelTap, []);
 
   // A secret must not wait for a card in the background. A running exchange is left to finish.
   useOnBackground(() => {
-    if (progress?.step === 'connecting') cancel();
+    if (progress?.step === 'connecting') cancelTap();
   });
 
   /** Does nothing while another operation runs. */
@@ -52,5 +52,5 @@ export function useCardTap() {
     }
   }
 
-  return { progress, runTap, cancel };
+  return { progress, runTap, cancelTap };
 }

@@ -4,6 +4,7 @@ import type { FailureAction } from '@/constants/failureActions';
 import { useServices } from '@/providers/ServicesProvider';
 import { useSigningRequest } from '@/providers/SigningRequestProvider';
 
+import { goHome } from './navigation';
 import { useAsyncAction } from './useAsyncAction';
 import { usePickPdfs } from './usePickPdfs';
 import { useShareDiagnostics } from './useSharing';
@@ -33,8 +34,8 @@ export function useFailureAction({ onRetry, onDismiss }: FailureHandlers) {
   const handlers: Record<FailureAction, () => void> = {
     retry: () => onRetry({ isLastTryConfirmed: false }),
     confirmLastTry: () => onRetry({ isLastTryConfirmed: true }),
-    chooseFile: chooseFile.run,
-    openNfcSettings: openNfcSettings.run,
+    chooseFile: chooseFile.runAction,
+    openNfcSettings: openNfcSettings.runAction,
     editAccess: () => openRoute('/access'),
     enterDocumentDetails: () => openRoute('/access/manual?method=details'),
     enterCan: () => openRoute('/access/manual?method=can'),
@@ -42,7 +43,7 @@ export function useFailureAction({ onRetry, onDismiss }: FailureHandlers) {
     activate: () => openRoute('/card/activate'),
     checkStatus: () => openRoute('/card/status'),
     shareDiagnostics,
-    goHome: () => router.dismissTo('/'),
+    goHome,
   };
 
   return (action: FailureAction) => handlers[action]();

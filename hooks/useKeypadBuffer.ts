@@ -9,7 +9,7 @@ export function useKeypadBuffer() {
 
   useEffect(() => () => void buffer.current.bytes.fill(0), []);
 
-  function truncate(length: number, hasOverflowed = false) {
+  function truncateDigits(length: number, hasOverflowed = false) {
     buffer.current.bytes.fill(0, length);
     buffer.current.length = length;
     setState({ length, hasOverflowed });
@@ -18,23 +18,23 @@ export function useKeypadBuffer() {
   /** One digit too many clears the entry: a silently shortened PIN would cost a try. */
   function appendDigit(digit: string) {
     const { bytes, length } = buffer.current;
-    if (length === MAX_PIN_LENGTH) return truncate(0, true);
+    if (length === MAX_PIN_LENGTH) return truncateDigits(0, true);
     bytes[length] = digit.charCodeAt(0);
-    truncate(length + 1, state.hasOverflowed);
+    truncateDigits(length + 1, state.hasOverflowed);
   }
 
   /** Returns a copy that the caller must wipe, and clears the entry. */
   function takePin(): Uint8Array {
     const pin = buffer.current.bytes.slice(0, buffer.current.length);
-    truncate(0);
+    truncateDigits(0);
     return pin;
   }
 
   return {
     ...state,
     appendDigit,
-    deleteDigit: () => truncate(Math.max(buffer.current.length - 1, 0)),
-    clear: () => truncate(0),
+    deleteDigit: () => truncateDigits(Math.max(buffer.current.length - 1, 0)),
+    clearDigits: () => truncateDigits(0),
     takePin,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSystemSheet } from '@/providers/appLockContexts';
 import { useServices } from '@/providers/ServicesProvider';
 
 /**
@@ -10,9 +11,12 @@ import { useServices } from '@/providers/ServicesProvider';
 export function useOwnerCheck() {
   const { t } = useTranslation();
   const { authenticator } = useServices();
+  const runWithSystemSheet = useSystemSheet();
 
   return async function checkOwner(prompt: string): Promise<boolean> {
     if (!(await authenticator.isEnrolled())) return true;
-    return authenticator.authenticate({ prompt, cancel: t('common.cancel') });
+    return runWithSystemSheet(() =>
+      authenticator.authenticate({ prompt, cancel: t('common.cancel') }),
+    );
   };
 }

@@ -37,7 +37,10 @@ export function usePinUpdate(kind: PinUpdateKind) {
     resolver: zodResolver(schema),
     defaultValues: { secret: '', newPin: '', repeatedPin: '' },
   });
-  useOnBackground(() => form.reset());
+  useOnBackground(() => {
+    form.reset();
+    operation.discardPendingStart();
+  });
 
   /** The secrets leave the form as the tap starts, and a confirmation covers that one tap. */
   async function updatePin(secret: string, newPin: string, options: TapOptions) {
@@ -52,9 +55,9 @@ export function usePinUpdate(kind: PinUpdateKind) {
     }
   }
 
-  const submit = form.handleSubmit(({ secret, newPin }) => {
+  const submitForm = form.handleSubmit(({ secret, newPin }) => {
     Keyboard.dismiss();
-    operation.start((options) => updatePin(secret, newPin, options));
+    operation.startOperation((options) => updatePin(secret, newPin, options));
   });
 
   return {
@@ -62,14 +65,14 @@ export function usePinUpdate(kind: PinUpdateKind) {
     control: form.control,
     isTextSecret,
     isLastTryConfirmed,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     toggleTextSecret() {
       form.resetField('secret');
       setIsTextSecret(!isTextSecret);
     },
-    retry(options: { isLastTryConfirmed: boolean }) {
+    reopenForm(options: { isLastTryConfirmed: boolean }) {
       setIsLastTryConfirmed(options.isLastTryConfirmed);
-      operation.reset();
+      operation.clearOutcome();
     },
   };
 }

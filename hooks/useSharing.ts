@@ -7,14 +7,23 @@ import { useAsyncAction } from './useAsyncAction';
 
 /** Share and Open for signed copies, which are named by their `outputFileName`. */
 export function useSharing() {
-  const { history, sharing } = useServices();
+  const { t } = useTranslation();
+  const { files, history, sharing } = useServices();
+  const showToast = useToast();
 
-  const share = useAsyncAction((fileNames: string[]) =>
-    sharing.sharePdfs(fileNames.map((fileName) => history.getFileUri(fileName))),
+  // A batch result still lists a copy that was deleted from its detail screen.
+  const shareAction = useAsyncAction(async (fileNames: string[]) => {
+    const uris = fileNames
+      .map((fileName) => history.getFileUri(fileName))
+      .filter((uri) => files.exists(uri));
+    if (uris.length > 0) await sharing.sharePdfs(uris);
+    else showToast(t('document.notFound'), 'error');
+  });
+  const openAction = useAsyncAction((fileName: string) =>
+    sharing.openPdf(history.getFileUri(fileName)),
   );
-  const open = useAsyncAction((fileName: string) => sharing.openPdf(history.getFileUri(fileName)));
 
-  return { shareDocuments: share.run, openDocument: open.run };
+  return { shareDocuments: shareAction.runAction, openDocument: openAction.runAction };
 }
 
 export function useShareDiagnostics() {
@@ -26,5 +35,5 @@ export function useShareDiagnostics() {
     const report = card.getDiagnosticsReport();
     if (report) await sharing.shareText(report);
     else showToast(t('about.noDiagnostics'), 'info');
-  }).run;
+  }).runAction;
 }

@@ -19,8 +19,8 @@ export function useSigningFlow(files: InspectedFile[], placement: Placement) {
   const showToast = useToast();
   const refreshHistory = useRefreshHistory();
   const [state, dispatch] = useReducer(signingFlowReducer, INITIAL_SIGNING_FLOW_STATE);
-  const { progress, runTap, cancel } = useCardTap();
-  const requirePrerequisites = useCardPrerequisites((error) =>
+  const { progress, runTap, cancelTap } = useCardTap();
+  const { requirePrerequisites } = useCardPrerequisites((error) =>
     dispatch({ type: 'tapPrevented', error }),
   );
   const preparedBatch = useRef<PreparedBatch>(undefined);
@@ -81,7 +81,7 @@ export function useSigningFlow(files: InspectedFile[], placement: Placement) {
     openPinEntry,
     closePinEntry,
     signWithPin,
-    cancelTap: cancel,
+    cancelTap,
     dismissFailure: () => dispatch({ type: 'failureDismissed' }),
   };
 }

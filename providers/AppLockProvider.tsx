@@ -6,15 +6,8 @@ import { PrivacyCover } from '@/components/lock/PrivacyCover';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useSettings } from '@/hooks/useSettings';
 
-import { createRequiredContext } from './createRequiredContext';
+import { IsLockedContext, type RunWithSystemSheet, SystemSheetContext } from './appLockContexts';
 import { useServices } from './ServicesProvider';
-
-/** Runs `task` without the privacy cover that the system sheet which it opens would cause. */
-type RunWithSystemSheet = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
-const [SystemSheetContext, useSystemSheet] =
-  createRequiredContext<RunWithSystemSheet>('AppLockProvider');
-export { useSystemSheet };
 
 /** `starting` is locked with nothing mounted; `locked` keeps the hidden screens and their state. */
 type LockState = 'starting' | 'locked' | 'unlocked';
@@ -50,9 +43,10 @@ export function AppLockProvider({ children }: { children: ReactNode }) {
     }
   });
 
-  function unlock() {
+  function unlockApp() {
     // Android's passcode prompt sends the app to the background; that time must not lock it again.
-    backgroundUptimeMs.current = undefined;
+    // The timeout restarts rather than stops, because the app may stay in the background.
+    if (backgroundUptimeMs.current !== undefined) backgroundUptimeMs.current = clock.getUptimeMs();
     setLockState('unlocked');
   }
 
@@ -74,11 +68,12 @@ export function AppLockProvider({ children }: { children: ReactNode }) {
       <View
         aria-hidden={isLocked}
         collapsable={false}
+        pointerEvents={isLocked ? 'none' : 'auto'}
         style={{ flex: 1, opacity: isLocked ? 0 : 1 }}
       >
-        {lockState !== 'starting' && children}
+        <IsLockedContext value={isLocked}>{lockState !== 'starting' && children}</IsLockedContext>
       </View>
-      {isLocked && <LockScreen onUnlock={unlock} />}
+      {isLocked && <LockScreen onUnlock={unlockApp} />}
       {isCovered && !isLocked && <PrivacyCover />}
     </SystemSheetContext>
   );

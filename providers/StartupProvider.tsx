@@ -5,13 +5,13 @@ import { Sora_600SemiBold } from '@expo-google-fonts/sora/600SemiBold';
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { UnexpectedErrorScreen } from '@/components/common/UnexpectedErrorScreen';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { getSettingsQuery } from '@/hooks/useSettings';
-import { createI18n, LOCALE_TAGS } from '@/locales/i18n';
+import { createI18n } from '@/locales/i18n';
 
 import { useServices } from './ServicesProvider';
 
@@ -20,7 +20,6 @@ const FONTS = { FunnelDisplay_700Bold, Sora_400Regular, Sora_500Medium, Sora_600
 /** Renders `children` once fonts and settings are loaded, in the language of the settings. */
 export function StartupProvider({ children }: { children: ReactNode }) {
   const { maintenance, settings } = useServices();
-  const [i18n] = useState(() => createI18n('en'));
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   // A failed recovery does not stop the app: it runs again at the next start.
@@ -30,10 +29,9 @@ export function StartupProvider({ children }: { children: ReactNode }) {
     enabled: recovery.status !== 'loading',
   });
 
-  const language = settingsQuery.data?.language;
-  useEffect(() => {
-    if (language) void i18n.changeLanguage(LOCALE_TAGS[language]);
-  }, [i18n, language]);
+  // An effect would set the language after the lock screen has opened its system prompt.
+  const language = settingsQuery.data?.language ?? 'en';
+  const i18n = useMemo(() => createI18n(language), [language]);
 
   const isReady = (areFontsLoaded || fontError !== null) && settingsQuery.isFetched;
   useEffect(() => {

@@ -41,7 +41,7 @@ export default function ScanRoute() {
       <CameraProblemScreen
         cause="denied"
         actionLabel={t('scanner.openSettings')}
-        onAction={openSettings.run}
+        onAction={openSettings.runAction}
       />
     );
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -9,7 +8,8 @@ import { DeleteSheet } from '@/components/common/DeleteSheet';
 import { Header, PageTitle } from '@/components/common/Header';
 import { Panel, TopicRow } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
-import { SheetHost } from '@/components/common/Sheet';
+import { SheetHost } from '@/components/common/SheetHost';
+import { goHome } from '@/hooks/navigation';
 import { useDeleteAllData } from '@/hooks/useSettings';
 import { useToast } from '@/providers/ToastProvider';
 
@@ -22,7 +22,7 @@ export default function DeleteDataRoute() {
   async function deleteAndGoHome() {
     await deleteAllData();
     showToast(t('deleteData.done'));
-    router.dismissTo('/');
+    goHome();
   }
 
   const sheet = isConfirming && (

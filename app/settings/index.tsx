@@ -12,7 +12,7 @@ import { DeleteSheet } from '@/components/common/DeleteSheet';
 import { Header, PageTitle } from '@/components/common/Header';
 import { OptionCard } from '@/components/common/OptionCard';
 import { Screen } from '@/components/common/Screen';
-import { SheetHost } from '@/components/common/Sheet';
+import { SheetHost } from '@/components/common/SheetHost';
 import { AppLockOption } from '@/components/settings/AppLockOption';
 import { LanguageOption } from '@/components/settings/LanguageOption';
 import { useCardAccess, useSetCardAccess } from '@/hooks/useCardAccess';

@@ -8,9 +8,10 @@ import { FailureScreen } from '@/components/common/FailureScreen';
 import { Glow } from '@/components/common/Glow';
 import { Header, PageTitle } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
-import { SheetHost } from '@/components/common/Sheet';
+import { SheetHost } from '@/components/common/SheetHost';
 import { useOnBackground } from '@/hooks/useAppStateChange';
 import { useCardOperation } from '@/hooks/useCardOperation';
+import { throwIfCancelled } from '@/services/card/cancellableTransport';
 import type { CardStep, TapOptions } from '@/services/card/types';
 
 import { TapSheet } from './TapSheet';
@@ -26,24 +27,33 @@ interface CardQueryFlowProps<Result> {
 /** A card service that needs no secret. It starts at once, and drops its result in the background. */
 export function CardQueryFlow<Result>({ name, query, renderResult }: CardQueryFlowProps<Result>) {
   const { t } = useTranslation();
-  const { state, progress, start, cancel, reset } = useCardOperation<Result>();
+  const { state, progress, startOperation, cancelTap, clearOutcome } = useCardOperation<Result>();
 
-  const startQuery = () => start(query);
+  function startQuery() {
+    startOperation(async (options) => {
+      const result = await query(options);
+      // The last response may arrive after the cancellation that the background causes.
+      throwIfCancelled(options.signal);
+      return result;
+    });
+  }
+
   const startOnMount = useEffectEvent(startQuery);
   useEffect(() => startOnMount(), []);
 
   useOnBackground(() => {
-    if (state.status === 'succeeded') reset();
+    cancelTap();
+    if (state.status === 'succeeded') clearOutcome();
   });
 
   const title = t(`card.${name}.title`);
   return (
     <SheetHost
-      sheet={progress && <TapSheet steps={QUERY_STEPS} progress={progress} onCancel={cancel} />}
+      sheet={progress && <TapSheet steps={QUERY_STEPS} progress={progress} onCancel={cancelTap} />}
     >
       {state.status === 'succeeded' && renderResult(state.result)}
       {state.status === 'failed' && (
-        <FailureScreen error={state.error} onRetry={startQuery} onDismiss={reset} />
+        <FailureScreen error={state.error} onRetry={startQuery} onDismiss={clearOutcome} />
       )}
       {state.status === 'idle' && (
         <Screen

@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import { Button, TextButton } from '@/components/common/Button';
 import { FailureScreen } from '@/components/common/FailureScreen';
 import { FormInput } from '@/components/common/FormInput';
-import { goBack, Header, PageTitle } from '@/components/common/Header';
+import { Header, PageTitle } from '@/components/common/Header';
 import { HelpLink } from '@/components/common/HelpLink';
 import { Note } from '@/components/common/Note';
 import { OutcomeScreen } from '@/components/common/OutcomeScreen';
 import { Screen } from '@/components/common/Screen';
-import { SheetHost } from '@/components/common/Sheet';
+import { SheetHost } from '@/components/common/SheetHost';
+import { goBack } from '@/hooks/navigation';
 import { type PinUpdateKind, usePinUpdate } from '@/hooks/usePinUpdate';
 import { useScreenshotBlock } from '@/hooks/useScreenshotBlock';
 import type { CardStep } from '@/services/card/types';
@@ -24,16 +25,16 @@ const UPDATE_STEPS: CardStep[] = ['connecting', 'secureChannel', 'verifyingPin',
 export function PinUpdateFlow({ kind }: { kind: PinUpdateKind }) {
   const { t } = useTranslation();
   const update = usePinUpdate(kind);
-  const { state, progress, cancel, reset } = update.operation;
+  const { state, progress, cancelTap, clearOutcome } = update.operation;
   useScreenshotBlock();
 
   return (
     <SheetHost
-      sheet={progress && <TapSheet steps={UPDATE_STEPS} progress={progress} onCancel={cancel} />}
+      sheet={progress && <TapSheet steps={UPDATE_STEPS} progress={progress} onCancel={cancelTap} />}
     >
       {state.status === 'idle' && <PinUpdateForm kind={kind} update={update} />}
       {state.status === 'failed' && (
-        <FailureScreen error={state.error} onRetry={update.retry} onDismiss={reset} />
+        <FailureScreen error={state.error} onRetry={update.reopenForm} onDismiss={clearOutcome} />
       )}
       {state.status === 'succeeded' && (
         <OutcomeScreen
@@ -62,7 +63,7 @@ function PinUpdateForm({ kind, update }: PinUpdateFormProps) {
     <Screen
       isForm
       header={<Header />}
-      footer={<Button label={t('common.continue')} onPress={update.submit} />}
+      footer={<Button label={t('common.continue')} onPress={update.submitForm} />}
     >
       <PageTitle title={t(`card.${kind}.title`)} subtitle={t(`card.${kind}.subtitle`)} />
       {update.isLastTryConfirmed && <Note isWarning message={t('pin.lastTry')} />}

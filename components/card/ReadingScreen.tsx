@@ -7,11 +7,12 @@ import { Image, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
-import { goBack, Header } from '@/components/common/Header';
+import { Header } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
 import { DetailRow, Panel } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDate } from '@/locales/formatters';
 import type { CardReading } from '@/services/card/types';

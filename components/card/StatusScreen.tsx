@@ -8,12 +8,13 @@ import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { CardIllustration } from '@/components/common/CardIllustration';
 import { Glow } from '@/components/common/Glow';
-import { goBack, Header } from '@/components/common/Header';
+import { Header } from '@/components/common/Header';
 import { DetailRow, Panel } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import type { CardStatus, CertificateState } from '@/core/card/types';
 import type { ErrorCode } from '@/core/errors';
+import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDate } from '@/locales/formatters';
 

@@ -5,18 +5,18 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-na
 import { COLORS } from '@/constants/theme';
 
 const VIEW_BOX = { width: 176, height: 112 };
-const INK = COLORS['on-accent'];
+const DETAIL_COLOR = COLORS['on-accent'];
 
-function Front() {
+function CardFront() {
   return (
     <>
-      <G fill={INK} opacity={0.16}>
+      <G fill={DETAIL_COLOR} opacity={0.16}>
         <Rect x={14} y={24} width={46} height={60} rx={8} />
         <Rect x={72} y={29} width={68} height={7} rx={3.5} />
         <Rect x={72} y={46} width={86} height={7} rx={3.5} />
         <Rect x={72} y={63} width={50} height={7} rx={3.5} />
       </G>
-      <G fill="none" stroke={INK} strokeLinecap="round">
+      <G fill="none" stroke={DETAIL_COLOR} strokeLinecap="round">
         <Circle cx={37} cy={49} r={6} strokeWidth={2.4} />
         <Path d="M27 65a10 10 0 0 1 20 0" strokeWidth={2.4} />
         <Path
@@ -29,17 +29,17 @@ function Front() {
 }
 
 /** The back, with the three lines of the machine-readable zone stressed. */
-function Back() {
+function CardBack() {
   return (
     <>
-      <G fill={INK} opacity={0.16}>
+      <G fill={DETAIL_COLOR} opacity={0.16}>
         <Rect x={14} y={18} width={30} height={24} rx={6} />
         <Rect x={56} y={20} width={84} height={6} rx={3} />
         <Rect x={56} y={34} width={56} height={6} rx={3} />
       </G>
       <Path
         d="M15 68h147M15 81h147M15 94h147"
-        stroke={INK}
+        stroke={DETAIL_COLOR}
         strokeWidth={6}
         strokeDasharray="3.4 1.5"
       />
@@ -72,7 +72,7 @@ export function CardIllustration({
           </LinearGradient>
         </Defs>
         <Rect {...VIEW_BOX} rx={14} fill={`url(#${gradientId})`} />
-        {side === 'front' ? <Front /> : <Back />}
+        {side === 'front' ? <CardFront /> : <CardBack />}
       </Svg>
     </View>
   );

@@ -26,7 +26,7 @@ export function DeleteSheet({
   onClose,
 }: DeleteSheetProps) {
   const { t } = useTranslation();
-  const confirm = useAsyncAction(onConfirm);
+  const deletion = useAsyncAction(onConfirm);
   useAnnouncement(title);
 
   return (
@@ -39,8 +39,8 @@ export function DeleteSheet({
         <Button
           variant="destructive"
           label={confirmLabel ?? t('common.delete')}
-          isBusy={confirm.isPending}
-          onPress={confirm.run}
+          isBusy={deletion.isPending}
+          onPress={deletion.runAction}
         />
         <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
       </View>

@@ -1,18 +1,13 @@
-import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { goBack } from '@/hooks/navigation';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface HeaderProps {
   title?: string;

@@ -4,12 +4,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/constants/theme';
-
-const MIN_BOTTOM_PADDING = 16;
-
-export function useBottomPadding(): number {
-  return Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
-}
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -24,6 +20,7 @@ interface ScreenProps {
 export function Screen({ header, footer, hasGradient, isForm, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
+  const { scrollViewRef, contentRef, handleLayout } = useScrollToFocusedInput();
   const paddingClass = isForm ? 'px-6' : 'px-5';
 
   return (
@@ -38,8 +35,14 @@ export function Screen({ header, footer, hasGradient, isForm, children }: Screen
       {/* Android draws edge to edge, so it needs the padding just as iOS does. */}
       <KeyboardAvoidingView behavior="padding" enabled={isForm === true} style={{ flex: 1 }}>
         {header}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+          onLayout={isForm ? handleLayout : undefined}
+        >
           <View
+            ref={contentRef}
             className={`grow gap-3 ${paddingClass}`}
             style={{ paddingBottom: footer ? 8 : bottomPadding }}
           >

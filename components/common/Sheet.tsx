@@ -2,9 +2,10 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { BlurView } from 'expo-blur';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -12,79 +13,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, FADE_DURATION_MS } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
 
-import { useBottomPadding } from './Screen';
 import { Text } from './Text';
-
-interface SheetHostProps {
-  /** The open sheet, or a falsy value. */
-  sheet: ReactNode;
-  children: ReactNode;
-}
-
-/** Draws a sheet over a screen, and hides that screen from screen readers meanwhile. */
-export function SheetHost({ sheet, children }: SheetHostProps) {
-  return (
-    <View className="flex-1 overflow-hidden">
-      <View aria-hidden={Boolean(sheet)} collapsable={false} className="flex-1">
-        {children}
-      </View>
-      {sheet}
-    </View>
-  );
-}
-
-function Handle() {
-  return (
-    <View className="items-center pb-3 pt-3">
-      <View className="h-1 w-10 rounded-full bg-outline" />
-    </View>
-  );
-}
+import { Touchable } from './Touchable';
 
 interface SheetProps {
-  /** Called by Android's back button, and by a swipe or backdrop press if `isDismissible`. */
+  /** Called by the system's back actions, and by a swipe or backdrop press if `isDismissible`. */
   onClose(): void;
   isDismissible?: boolean;
+  /** Skips the fade-out, whose native views would outlive the screenshot block. */
+  hasSecret?: boolean;
   children: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ onClose, isDismissible = true, children }: SheetProps) {
-  const { t } = useTranslation();
+/** A bottom sheet that is open for as long as it is mounted in a SheetHost. */
+export function Sheet({ onClose, isDismissible = true, hasSecret = false, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   useBackButton(onClose);
 
-  const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-        accessible={isDismissible}
-        accessibilityRole={isDismissible ? 'button' : 'none'}
-        accessibilityLabel={isDismissible ? t('common.close') : ''}
-        accessibilityHint=""
-        style={[props.style, { backgroundColor: COLORS.backdrop }]}
-      >
-        <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
-      </BottomSheetBackdrop>
-    ),
-    [isDismissible, t],
-  );
-
   return (
-    <Animated.View exiting={FadeOut.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
+    <Animated.View
+      exiting={hasSecret ? undefined : FadeOut.duration(FADE_DURATION_MS)}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={onClose}
+    >
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        backdropComponent={renderBackdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
+        backdropComponent={isDismissible ? DismissingBackdrop : Backdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         enableOverDrag={false}
         enablePanDownToClose={isDismissible}
         keyboardBlurBehavior="restore"
@@ -101,9 +63,57 @@ export function Sheet({ onClose, isDismissible = true, children }: SheetProps) {
   );
 }
 
+function Backdrop({ children, ...props }: BottomSheetBackdropProps & { children?: ReactNode }) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      style={[props.style, { backgroundColor: COLORS.backdrop }]}
+    >
+      <BlurView intensity={20} tint="dark" style={StyleSheet.absoluteFill} />
+      {children}
+    </BottomSheetBackdrop>
+  );
+}
+
+/**
+ * The library's `pressBehavior` has no screen reader action. Without one, a screen reader taps
+ * the centre of the backdrop, where the sheet's own controls are.
+ */
+function DismissingBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  const sheet = useBottomSheet();
+  const closeSheet = () => sheet.close();
+
+  return (
+    <Backdrop {...props}>
+      <Touchable
+        aria-label={t('common.close')}
+        className="absolute inset-0"
+        onPress={closeSheet}
+        onAccessibilityTap={closeSheet}
+      />
+    </Backdrop>
+  );
+}
+
 /** Replaces the library's background, which carries an untranslated accessibility label. */
-function Background() {
+function SheetBackground() {
   return <View className="absolute inset-0 rounded-t-sheet bg-background" />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center py-3">
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
 }
 
 export function SheetTitle({ title, subtitle }: { title: string; subtitle: string }) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, type ScrollViewProps } from 'react-native';
 
-import { useBottomPadding } from '@/components/common/Screen';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
 import type { HistoryEntry } from '@/services/storage/types';
 
 import { HistoryRow } from './HistoryRow';

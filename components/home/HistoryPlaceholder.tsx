@@ -16,7 +16,7 @@ export function HistoryPlaceholder() {
 
   if (status === 'pending') {
     return (
-      <View role="progressbar" aria-label={t('common.loading')} className="px-5">
+      <View accessible role="progressbar" aria-label={t('common.loading')} className="px-5">
         {SKELETON_TITLE_WIDTHS.map((width) => (
           <View key={width} className="flex-row items-center gap-3.5 py-2.5">
             <View className="h-12 w-12 rounded-full bg-raised" />

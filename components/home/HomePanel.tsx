@@ -70,7 +70,7 @@ export function HomePanel() {
           label={t('home.sign')}
           isDisabled={!hasNfc}
           isBusy={pickSingle.isPending}
-          onPress={pickSingle.run}
+          onPress={pickSingle.runAction}
         />
         <ButtonRow>
           <Button
@@ -80,7 +80,7 @@ export function HomePanel() {
             label={t('home.batch')}
             isDisabled={!hasNfc}
             isBusy={pickBatch.isPending}
-            onPress={pickBatch.run}
+            onPress={pickBatch.runAction}
           />
           <Button
             hasSmallLabel

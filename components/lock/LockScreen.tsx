@@ -15,7 +15,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const checkOwner = useOwnerCheck();
   const isPrompting = useRef(false);
 
-  async function prompt() {
+  async function showPrompt() {
     if (isPrompting.current) return;
     isPrompting.current = true;
     const isOwner = await checkOwner(t('lock.prompt')).catch(() => false);
@@ -23,8 +23,8 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
     if (isOwner) onUnlock();
   }
 
-  const promptOnMount = useEffectEvent(prompt);
-  useEffect(() => void promptOnMount(), []);
+  const showPromptOnMount = useEffectEvent(showPrompt);
+  useEffect(() => void showPromptOnMount(), []);
 
   // The back button must not navigate the hidden screens.
   useEffect(() => {
@@ -43,7 +43,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
           <Button
             icon={FingerprintPattern}
             label={t('common.retry')}
-            onPress={() => void prompt()}
+            onPress={() => void showPrompt()}
           />
         }
       >

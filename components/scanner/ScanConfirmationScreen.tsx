@@ -33,7 +33,7 @@ export function ScanConfirmationScreen({ accessKey, onRescan }: ScanConfirmation
       <Button
         label={t('common.confirm')}
         isBusy={finishSetup.isPending}
-        onPress={() => finishSetup.run(accessKey)}
+        onPress={() => finishSetup.runAction(accessKey)}
       />
       <Button variant="secondary" label={t('scanner.rescan')} onPress={onRescan} />
     </>

@@ -8,12 +8,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextButton } from '@/components/common/Button';
-import { goBack } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
-import { useBottomPadding } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { createMrzScanner } from '@/core/mrz/mrzScanner';
 import type { MrzAccessKey } from '@/core/mrz/types';
+import { goBack } from '@/hooks/navigation';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useIsLocked } from '@/providers/appLockContexts';
 import { useServices } from '@/providers/ServicesProvider';
 
 import { CardGuide } from './CardGuide';
@@ -26,6 +27,7 @@ interface ScannerScreenProps {
 export function ScannerScreen({ onScan, onError }: ScannerScreenProps) {
   const { t } = useTranslation();
   const { camera, clock, haptics } = useServices();
+  const isLocked = useIsLocked();
   const paddingTop = useSafeAreaInsets().top + 8;
   const paddingBottom = useBottomPadding();
   const [scanFrame] = useState(() => createMrzScanner(clock.getCurrentDate()));
@@ -41,7 +43,9 @@ export function ScannerScreen({ onScan, onError }: ScannerScreenProps) {
   return (
     <View className="flex-1 bg-background">
       <View aria-hidden className="absolute inset-0">
-        <camera.TextCamera isTorchOn={isTorchOn} onText={handleText} onError={onError} />
+        {!isLocked && (
+          <camera.TextCamera isTorchOn={isTorchOn} onText={handleText} onError={onError} />
+        )}
       </View>
       <CardGuide />
       <View className="flex-1 justify-between px-5" style={{ paddingTop, paddingBottom }}>

@@ -8,7 +8,6 @@ import { OptionCard } from '@/components/common/OptionCard';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOwnerCheck } from '@/hooks/useOwnerCheck';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
-import { useSystemSheet } from '@/providers/AppLockProvider';
 import { useServices } from '@/providers/ServicesProvider';
 
 export function AppLockOption() {
@@ -17,12 +16,11 @@ export function AppLockOption() {
   const { appLock } = useSettings();
   const updateSettings = useUpdateSettings();
   const checkOwner = useOwnerCheck();
-  const runWithSystemSheet = useSystemSheet();
   const [isEnrolmentMissing, setIsEnrolmentMissing] = useState(false);
 
-  const toggle = useAsyncAction(async () => {
+  const toggleLock = useAsyncAction(async () => {
     if (appLock) {
-      const isOwner = await runWithSystemSheet(() => checkOwner(t('settings.confirmPrompt')));
+      const isOwner = await checkOwner(t('settings.confirmPrompt'));
       if (isOwner) await updateSettings({ appLock: false });
       return;
     }
@@ -40,14 +38,14 @@ export function AppLockOption() {
         title={t('settings.appLock')}
         subtitle={t('settings.appLockSubtitle')}
         accessory={<SwitchIndicator isOn={appLock} />}
-        onPress={toggle.run}
+        onPress={toggleLock.runAction}
       />
       {isEnrolmentMissing && <Note isWarning message={t('settings.notEnrolled')} />}
     </>
   );
 }
 
-/** Only a picture: the whole card is the switch, and it moves once the change is saved. */
+/** Not interactive: the whole card is the switch, and it moves once the change is saved. */
 function SwitchIndicator({ isOn }: { isOn: boolean }) {
   return (
     <View

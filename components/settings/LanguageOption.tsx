@@ -28,7 +28,7 @@ export function LanguageOption() {
         label={t('settings.language')}
         choices={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
         selectedValue={selectedLanguage}
-        onSelect={selectLanguage.run}
+        onSelect={selectLanguage.runAction}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
@@ -10,6 +9,7 @@ import { FailureScreen } from '@/components/common/FailureScreen';
 import { OutcomeScreen } from '@/components/common/OutcomeScreen';
 import { getFailureAction } from '@/constants/failureActions';
 import type { AppError } from '@/core/errors';
+import { goHome } from '@/hooks/navigation';
 import { isSigned } from '@/hooks/signingFlowReducer';
 import { type FailureHandlers, useFailureAction } from '@/hooks/useFailureAction';
 import type { SelectedFile } from '@/hooks/useFileSelection';
@@ -51,9 +51,7 @@ export function BatchResultScreen({
     fileCount: entries.length,
   });
   const shareAll = { label: t('result.shareAll'), onPress: () => shareDocuments(signedFileNames) };
-  const doneButton = (
-    <Button variant="secondary" label={t('common.done')} onPress={() => router.dismissTo('/')} />
-  );
+  const doneButton = <Button variant="secondary" label={t('common.done')} onPress={goHome} />;
   if (!error) {
     const footer = (
       <>

@@ -41,7 +41,7 @@ export function FileListScreen({ selection, onContinue }: FileListScreenProps) {
           icon={Plus}
           label={t('batch.add')}
           isBusy={pickMore.isPending}
-          onPress={pickMore.run}
+          onPress={pickMore.runAction}
         />
       )}
       <Button

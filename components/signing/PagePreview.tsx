@@ -73,6 +73,7 @@ export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
         )}
         {!hasFailed && renderState === 'loading' && (
           <View
+            accessible
             role="progressbar"
             aria-label={t('common.loading')}
             pointerEvents="none"

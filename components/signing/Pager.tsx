@@ -9,13 +9,13 @@ import { IconButton } from '@/components/common/IconButton';
 interface PagerProps {
   unit: 'Page' | 'Document';
   /** Counts from 1. */
-  number: number;
-  count: number;
-  onChange(number: number): void;
+  itemNumber: number;
+  itemCount: number;
+  onChange(itemNumber: number): void;
   children: ReactNode;
 }
 
-export function Pager({ unit, number, count, onChange, children }: PagerProps) {
+export function Pager({ unit, itemNumber, itemCount, onChange, children }: PagerProps) {
   const { t } = useTranslation();
 
   return (
@@ -23,15 +23,15 @@ export function Pager({ unit, number, count, onChange, children }: PagerProps) {
       <IconButton
         icon={ChevronLeft}
         label={t(`placement.previous${unit}`)}
-        isDisabled={number === 1}
-        onPress={() => onChange(number - 1)}
+        isDisabled={itemNumber === 1}
+        onPress={() => onChange(itemNumber - 1)}
       />
       <View className="flex-1">{children}</View>
       <IconButton
         icon={ChevronRight}
         label={t(`placement.next${unit}`)}
-        isDisabled={number === count}
-        onPress={() => onChange(number + 1)}
+        isDisabled={itemNumber === itemCount}
+        onPress={() => onChange(itemNumber + 1)}
       />
     </View>
   );

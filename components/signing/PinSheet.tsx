@@ -39,7 +39,7 @@ export function PinSheet({ files, isLastTry, onSubmit, onClose }: PinSheetProps)
   const onlyFileName = files.length === 1 ? files[0]?.fileName : undefined;
   const Entry = isText ? TextEntry : KeypadEntry;
   return (
-    <Sheet onClose={onClose}>
+    <Sheet hasSecret onClose={onClose}>
       <Badge
         isSingleLine
         icon={FileText}
@@ -59,7 +59,7 @@ interface EntryProps extends Pick<PinSheetProps, 'onSubmit'> {
 function KeypadEntry({ onSubmit, onSwitch }: EntryProps) {
   const { t } = useTranslation();
   const buffer = useKeypadBuffer();
-  useOnBackground(buffer.clear);
+  useOnBackground(buffer.clearDigits);
 
   return (
     <View className="gap-1">
@@ -98,7 +98,7 @@ function TextEntry({ onSubmit, onSwitch }: EntryProps) {
   const form = useForm({ resolver: zodResolver(textPinSchema), defaultValues: { pin: '' } });
   useOnBackground(() => form.reset());
 
-  const submit = () => void form.handleSubmit(({ pin }) => onSubmit(utf8ToBytes(pin)))();
+  const submitPin = () => void form.handleSubmit(({ pin }) => onSubmit(utf8ToBytes(pin)))();
   return (
     <View className="gap-1">
       <FormInput
@@ -110,7 +110,7 @@ function TextEntry({ onSubmit, onSwitch }: EntryProps) {
         label={t('pin.label')}
       />
       <TextButton label={t('pin.useDigits')} onPress={onSwitch} />
-      <Button label={t('pin.submit')} onPress={submit} />
+      <Button label={t('pin.submit')} onPress={submitPin} />
     </View>
   );
 }

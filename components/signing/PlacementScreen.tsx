@@ -90,7 +90,12 @@ export function PlacementScreen(props: PlacementScreenProps) {
     />
   );
   const pagePager = (
-    <Pager unit="Page" number={pageNumber} count={file.pageCount} onChange={setBrowsedPageNumber}>
+    <Pager
+      unit="Page"
+      itemNumber={pageNumber}
+      itemCount={file.pageCount}
+      onChange={setBrowsedPageNumber}
+    >
       <Text variant="subtitle" tone="muted" className="text-center">
         {t('placement.pageOfCount', { pageNumber, pageCount: file.pageCount })}
       </Text>
@@ -123,7 +128,12 @@ export function PlacementScreen(props: PlacementScreenProps) {
       footer={<Button label={t('common.continue')} onPress={onContinue} />}
     >
       {files.length > 1 ? (
-        <Pager unit="Document" number={fileIndex + 1} count={files.length} onChange={showFile}>
+        <Pager
+          unit="Document"
+          itemNumber={fileIndex + 1}
+          itemCount={files.length}
+          onChange={showFile}
+        >
           {fileBadge}
         </Pager>
       ) : (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Button, ButtonRow } from '@/components/common/Button';
 import { FileRow } from '@/components/common/FileRow';
 import { OutcomeScreen } from '@/components/common/OutcomeScreen';
 import { DetailRow, Panel } from '@/components/common/Panel';
+import { goHome } from '@/hooks/navigation';
 import { useSharing } from '@/hooks/useSharing';
 import { formatDate, formatFileSummary } from '@/locales/formatters';
 import type { SignedDocument } from '@/services/storage/types';
@@ -25,11 +25,7 @@ export function SignedScreen({ document }: { document: SignedDocument }) {
           label={t('common.open')}
           onPress={() => openDocument(fileName)}
         />
-        <Button
-          variant="secondary"
-          label={t('common.done')}
-          onPress={() => router.dismissTo('/')}
-        />
+        <Button variant="secondary" label={t('common.done')} onPress={goHome} />
       </ButtonRow>
     </>
   );

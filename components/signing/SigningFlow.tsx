@@ -1,15 +1,15 @@
-import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TapSheet } from '@/components/card/TapSheet';
 import { FailureScreen } from '@/components/common/FailureScreen';
-import { goBack, Header } from '@/components/common/Header';
+import { Header } from '@/components/common/Header';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
-import { SheetHost } from '@/components/common/Sheet';
+import { SheetHost } from '@/components/common/SheetHost';
 import { DEFAULT_PLACEMENT } from '@/core/pdf/placement';
 import type { Placement } from '@/core/pdf/types';
+import { goBack } from '@/hooks/navigation';
 import { useFileSelection } from '@/hooks/useFileSelection';
 import { useSigningFlow } from '@/hooks/useSigningFlow';
 import type { SigningRequest } from '@/providers/SigningRequestProvider';
@@ -101,10 +101,8 @@ export function SigningFlow({ mode, files }: SigningRequest) {
 
   // The iOS back swipe leaves the whole flow, so it is allowed on the first screen only.
   const isFirstScreen = (mode === 'single' || isListShown) && flow.jobs.length === 0;
-  const sheet = renderSheet();
   return (
-    <SheetHost sheet={sheet}>
-      <Stack.Screen options={{ gestureEnabled: isFirstScreen && !sheet }} />
+    <SheetHost sheet={renderSheet()} isBackSwipeEnabled={isFirstScreen}>
       {renderResult() ?? renderPreparation()}
     </SheetHost>
   );

@@ -209,6 +209,9 @@ export const cnr = {
     can: 'Pristupni broj kartice (CAN)',
     mrz: 'Mašinski čitljiva zona',
     saved: 'Podaci za pristup su sačuvani',
+    discardTitle: 'Odbaciti unesene podatke?',
+    discardMessage: 'Ovi podaci nijesu sačuvani.',
+    discard: 'Odbaci',
   },
   scanner: {
     instruction: 'Postavite poleđinu lične karte u okvir',

@@ -200,6 +200,9 @@ export const en = {
     can: 'Card access number (CAN)',
     mrz: 'Machine-readable zone',
     saved: 'Card access data saved',
+    discardTitle: 'Discard what you entered?',
+    discardMessage: 'These details have not been saved.',
+    discard: 'Discard',
   },
   scanner: {
     instruction: 'Fit the card’s back in the frame',

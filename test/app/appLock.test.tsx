@@ -1,9 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
+import { cnr } from '@/locales/cnr';
 import type { FakePlatform } from '@/test/fakes/createFakePlatform';
-import { createPdf } from '@/test/fixtures/pdfs';
+import { createEncryptedPdf, createPdf, createSignedPdf } from '@/test/fixtures/pdfs';
 
-import { findText, openPinSheet, press, renderApp, setAppState } from './renderApp';
+import {
+  deferNfcState,
+  emitAppState,
+  findText,
+  openPinSheet,
+  pressControl,
+  pressBackButton,
+  renderApp,
+  setAppState,
+} from './renderApp';
 
 const HOME_TITLE = 'Sign with your ID card';
 const LOCK_TITLE = 'Tapija is locked';
@@ -16,7 +27,12 @@ async function renderUnlockedApp() {
   return app;
 }
 
-async function leaveApp(app: FakePlatform, durationMs: number) {
+/** Resolves once `text` is mounted behind the lock screen. */
+function findHiddenText(text: RegExp) {
+  return screen.findByText(text, { includeHiddenElements: true });
+}
+
+async function simulateBackground(app: FakePlatform, durationMs: number) {
   await setAppState('background');
   app.clock.advanceTime(durationMs);
   await setAppState('active');
@@ -35,7 +51,7 @@ describe('the app lock', () => {
   });
 
   it('stays open after 59 s in the background', async () => {
-    await leaveApp(await renderUnlockedApp(), 59_000);
+    await simulateBackground(await renderUnlockedApp(), 59_000);
 
     expect(screen.getByText(HOME_TITLE)).toBeVisible();
   });
@@ -44,7 +60,7 @@ describe('the app lock', () => {
     const app = await renderUnlockedApp();
     await openPinSheet(app);
 
-    await leaveApp(app, 60_000);
+    await simulateBackground(app, 60_000);
 
     expect(screen.getByRole('heading')).toHaveTextContent(LOCK_TITLE);
   });
@@ -63,21 +79,21 @@ describe('the app lock', () => {
 
   it('does not prompt again when the cancelled prompt returns the app to the front', async () => {
     const app = await renderUnlockedApp();
-    await leaveApp(app, 120_000);
+    await simulateBackground(app, 120_000);
 
-    await leaveApp(app, 120_000);
+    await simulateBackground(app, 120_000);
 
     expect(app.authenticator.authenticate).toHaveBeenCalledTimes(1);
   });
 
   it('does not lock again after a slow passcode prompt', async () => {
     const app = await renderUnlockedApp();
-    await leaveApp(app, 120_000);
+    await simulateBackground(app, 120_000);
     await setAppState('background');
     app.clock.advanceTime(120_000);
 
     app.authenticator.authenticate.mockResolvedValueOnce(true);
-    await press('Retry');
+    await pressControl('Retry');
     await setAppState('active');
 
     expect(screen.getByText(HOME_TITLE)).toBeVisible();
@@ -85,21 +101,103 @@ describe('the app lock', () => {
 
   it('keeps an incoming file behind the lock until the prompt succeeds', async () => {
     const app = await renderUnlockedApp();
-    await leaveApp(app, 120_000);
+    await simulateBackground(app, 120_000);
     await act(async () => app.sendIncomingFiles({ 'Ugovor.pdf': createPdf() }));
     expect(screen.queryByText('Ugovor.pdf')).toBeNull();
 
     app.authenticator.authenticate.mockResolvedValueOnce(true);
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await findText('Ugovor.pdf')).toBeVisible();
   });
 
+  it('locks again if the prompt succeeded as the app went to the background', async () => {
+    const app = await renderUnlockedApp();
+    await simulateBackground(app, 120_000);
+    await setAppState('background');
+    app.authenticator.authenticate.mockResolvedValueOnce(true);
+    await pressControl('Retry');
+
+    app.clock.advanceTime(120_000);
+    await setAppState('active');
+
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  });
+
+  it('words its first prompt in the saved language', async () => {
+    const app = await renderApp({ settings: { appLock: true, language: 'cnr' } });
+
+    expect(app.authenticator.authenticate).toHaveBeenCalledWith({
+      prompt: cnr.lock.prompt,
+      cancel: cnr.common.cancel,
+    });
+  });
+
+  it('shows no privacy cover while the Face ID sheet closes', async () => {
+    const app = await renderUnlockedApp();
+    await simulateBackground(app, 120_000);
+    app.authenticator.authenticate.mockImplementationOnce(async () => {
+      emitAppState('inactive');
+      return true;
+    });
+
+    await pressControl('Retry');
+
+    expect(screen.queryByRole('img', { name: 'Tapija' })).toBeNull();
+  });
+
+  it('announces nothing of a hidden screen', async () => {
+    const app = await renderUnlockedApp();
+    await simulateBackground(app, 120_000);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await act(async () => app.sendIncomingFiles({ 'Ugovor.pdf': createSignedPdf() }));
+    await findHiddenText(/existing signature in Ugovor.pdf/);
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  it('keeps the back button from a screen that mounts behind it', async () => {
+    const app = await renderUnlockedApp();
+    await simulateBackground(app, 120_000);
+    await act(async () => app.sendIncomingFiles({ 'Ugovor.pdf': createEncryptedPdf() }));
+    await findHiddenText(/This PDF is protected/);
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+
+    await pressBackButton();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  it('lets no card operation start behind it', async () => {
+    const app = await renderUnlockedApp();
+    await pressControl('Card services');
+    const resolveNfcState = deferNfcState(app);
+    await pressControl(/Card status/);
+    await simulateBackground(app, 120_000);
+
+    await resolveNfcState();
+
+    expect(app.card.messages).toEqual([]);
+  });
+
+  it('stops the camera', async () => {
+    const app = await renderUnlockedApp();
+    await pressControl('Settings');
+    await pressControl(/Card access data/);
+    await pressControl(/Scan card back/);
+    await screen.findByTestId('camera', { includeHiddenElements: true });
+
+    await simulateBackground(app, 120_000);
+
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('stays on if the prompt to turn it off is cancelled', async () => {
     await renderUnlockedApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press(/App lock/, 'switch');
+    await pressControl(/App lock/, 'switch');
 
     expect(screen.getByRole('switch')).toBeChecked();
   });
@@ -107,9 +205,9 @@ describe('the app lock', () => {
   it('stays off, with an explanation, on a phone without a lock', async () => {
     const app = await renderApp();
     app.authenticator.isEnrolled.mockResolvedValue(false);
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press(/App lock/, 'switch');
+    await pressControl(/App lock/, 'switch');
 
     await findText(/Set up a passcode/);
     expect(screen.getByRole('switch')).not.toBeChecked();

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createNonPdfFile, createPdf } from '@/test/fixtures/pdfs';
 
-import { findText, press, renderApp, submitPin } from './renderApp';
+import { findText, pressControl, renderApp, submitPin } from './renderApp';
 
 function createFiles(fileCount: number) {
   const bytes = createPdf();
@@ -14,14 +14,14 @@ function createFiles(fileCount: number) {
 async function openBatch(files: Record<string, Uint8Array>) {
   const app = await renderApp();
   app.queuePickedFiles(files);
-  await press('Batch sign');
+  await pressControl('Batch sign');
   return app;
 }
 
 async function signBatch() {
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Place signature');
-  await press('Continue');
+  await pressControl('Continue');
   await submitPin();
 }
 
@@ -39,7 +39,7 @@ describe('Batch sign', () => {
     const app = await openBatch(createFiles(2));
     await signBatch();
 
-    await press('Share all');
+    await pressControl('Share all');
 
     expect(app.sharing.sharePdfs).toHaveBeenCalledWith(
       ['Aneks 1-signed.pdf', 'Aneks 2-signed.pdf'].map((name) =>
@@ -48,11 +48,25 @@ describe('Batch sign', () => {
     );
   });
 
+  it('leaves a deleted copy out of Share all', async () => {
+    const app = await openBatch(createFiles(2));
+    await signBatch();
+    await pressControl(/Aneks 1-signed.pdf/);
+    await pressControl('Delete');
+    await pressControl('Delete');
+
+    await pressControl('Share all');
+
+    expect(app.sharing.sharePdfs).toHaveBeenCalledWith([
+      app.files.getUri('documents', 'Aneks 2-signed.pdf'),
+    ]);
+  });
+
   it('names the files beyond the limit of 20', async () => {
     const app = await openBatch(createFiles(19));
 
     app.queuePickedFiles({ 'Izjava.pdf': createPdf(), 'Molba.pdf': createPdf() });
-    await press('Add documents');
+    await pressControl('Add documents');
 
     expect(await findText(/up to 20 documents at once. Not added: Molba.pdf$/)).toBeVisible();
   });
@@ -60,7 +74,7 @@ describe('Batch sign', () => {
   it('drops a removed file', async () => {
     await openBatch(createFiles(3));
 
-    await press('Remove Aneks 2.pdf');
+    await pressControl('Remove Aneks 2.pdf');
 
     expect(await findText('2 documents ready to sign')).toBeVisible();
   });

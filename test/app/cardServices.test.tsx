@@ -3,15 +3,23 @@ import { screen } from '@testing-library/react-native';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import type { FakeCardOptions } from '@/test/fakes/FakeCard';
 
-import { fillInput, findText, press, renderApp, setAppState } from './renderApp';
+import {
+  deferNfcState,
+  emitAppState,
+  fillInput,
+  findText,
+  pressControl,
+  renderApp,
+  setAppState,
+} from './renderApp';
 
 const NEW_PIN = '246810';
 const { personalNumber } = TEST_CREDENTIALS.holder;
 
 async function openCardService(name: RegExp, card: Partial<FakeCardOptions> = {}) {
   const app = await renderApp({ card: { photoFormat: 'jpeg', ...card } });
-  await press('Card services');
-  await press(name);
+  await pressControl('Card services');
+  await pressControl(name);
   return app;
 }
 
@@ -19,7 +27,7 @@ async function submitUpdate(secretLabel: string, secret: string, repeatedPin = N
   await fillInput(secretLabel, secret);
   await fillInput('New PIN', NEW_PIN);
   await fillInput('Repeat new PIN', repeatedPin);
-  await press('Continue');
+  await pressControl('Continue');
 }
 
 describe('Read card', () => {
@@ -45,6 +53,33 @@ describe('Read card', () => {
 
     expect(screen.queryByText(personalNumber)).toBeNull();
   });
+
+  it('drops a reading that completes in the background', async () => {
+    const app = await renderApp({ card: { photoFormat: 'jpeg' } });
+    await pressControl('Card services');
+    const closeTransport = app.card.close.bind(app.card);
+    jest.spyOn(app.card, 'close').mockImplementationOnce((message) => {
+      emitAppState('background');
+      return closeTransport(message);
+    });
+
+    await pressControl(/Read card/);
+
+    await findText(/See what the chip holds/);
+    expect(screen.queryByText(personalNumber)).toBeNull();
+  });
+
+  it('does not start once its screen is closed', async () => {
+    const app = await renderApp();
+    await pressControl('Card services');
+    const resolveNfcState = deferNfcState(app);
+    await pressControl(/Read card/);
+    await pressControl('Back');
+
+    await resolveNfcState();
+
+    expect(app.card.messages).toEqual([]);
+  });
 });
 
 describe('Card status', () => {
@@ -52,7 +87,7 @@ describe('Card status', () => {
     await openCardService(/Card status/, { certificateState: 'notActivated' });
     await findText('Certificate not activated');
 
-    await press('Activate certificates');
+    await pressControl('Activate certificates');
 
     expect(await screen.findByLabelText('Activation code')).toBeVisible();
   });
@@ -61,7 +96,7 @@ describe('Card status', () => {
     const app = await openCardService(/Change PIN/, { aodf: 'ambiguousPins' });
     await submitUpdate('Current PIN', TEST_CREDENTIALS.pin);
 
-    await press('Share report');
+    await pressControl('Share report');
 
     expect(app.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(app.appVersion));
   });
@@ -112,6 +147,34 @@ describe('PIN updates', () => {
     await submitUpdate('PUK', TEST_CREDENTIALS.puk);
 
     expect(await findText(/Contact the card issuer/)).toBeVisible();
+  });
+
+  it('does not start in the background', async () => {
+    const app = await openCardService(/Change PIN/);
+    const resolveNfcState = deferNfcState(app);
+    await submitUpdate('Current PIN', TEST_CREDENTIALS.pin);
+    await setAppState('background');
+
+    await resolveNfcState();
+
+    expect(app.card.messages).toEqual([]);
+  });
+
+  it('drops the secrets that wait for card access setup in the background', async () => {
+    const app = await renderApp({ hasCardAccess: false });
+    await pressControl('Card services');
+    await pressControl(/Change PIN/);
+    await submitUpdate('Current PIN', TEST_CREDENTIALS.pin);
+    await pressControl(/Enter manually/);
+    await pressControl('CAN', 'radio');
+    await fillInput('Card access number (CAN)', TEST_CREDENTIALS.can);
+
+    await setAppState('background');
+    await setAppState('active');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Current PIN')).toHaveDisplayValue('');
+    expect(app.card.messages).toEqual([]);
   });
 
   it('clears typed secrets in the background', async () => {

@@ -3,13 +3,16 @@ import { screen } from '@testing-library/react-native';
 import type { FakePlatform } from '@/test/fakes/createFakePlatform';
 import { addDocument } from '@/test/services/storage/documents';
 
-import { fillInput, findText, press, renderApp } from './renderApp';
+import { fillInput, findText, pressControl, renderApp } from './renderApp';
 
-function renderHistory(fileNames: string[], damage?: (platform: FakePlatform) => Promise<void>) {
+function renderHistory(
+  fileNames: string[],
+  corruptStorage?: (platform: FakePlatform) => Promise<void>,
+) {
   return renderApp({
     async configure(platform) {
       for (const fileName of fileNames) await addDocument(platform, { fileName });
-      await damage?.(platform);
+      await corruptStorage?.(platform);
     },
   });
 }
@@ -17,20 +20,20 @@ function renderHistory(fileNames: string[], damage?: (platform: FakePlatform) =>
 describe('Document detail', () => {
   it('deletes nothing until the deletion is confirmed', async () => {
     const app = await renderHistory(['Ugovor.pdf']);
-    await press(/Ugovor.pdf/);
+    await pressControl(/Ugovor.pdf/);
 
-    await press('Delete');
-    await press('Cancel');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(app.files.listFileNames('documents')).toEqual(['Ugovor-signed.pdf']);
   });
 
   it('returns to a Home without the deleted document', async () => {
     await renderHistory(['Ugovor.pdf']);
-    await press(/Ugovor.pdf/);
+    await pressControl(/Ugovor.pdf/);
 
-    await press('Delete');
-    await press('Delete');
+    await pressControl('Delete');
+    await pressControl('Delete');
 
     expect(await findText('No signed documents yet')).toBeVisible();
   });
@@ -40,7 +43,7 @@ describe('Document detail', () => {
       files.delete(files.getUri('documents', 'Ugovor-signed.pdf')),
     );
 
-    await press(/Ugovor.pdf/);
+    await pressControl(/Ugovor.pdf/);
 
     await findText(/no longer on this phone/);
     expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
@@ -50,9 +53,9 @@ describe('Document detail', () => {
     const app = await renderHistory(['Ugovor.pdf'], ({ keyValueStore }) =>
       keyValueStore.setItem('history/Ugovor-signed.pdf', '{'),
     );
-    await press(/Details cannot be read/);
+    await pressControl(/Details cannot be read/);
 
-    await press('Open');
+    await pressControl('Open');
 
     expect(app.sharing.openPdf).toHaveBeenCalledWith(
       app.files.getUri('documents', 'Ugovor-signed.pdf'),
@@ -67,7 +70,7 @@ describe('Home', () => {
       ...Array.from({ length: 7 }, (_, index) => `Aneks ${index}.pdf`),
     ]);
 
-    await press('Search by name');
+    await pressControl('Search by name');
     await fillInput('Search by name', 'punomocje');
 
     expect(screen.getByRole('button', { name: /\.pdf/ })).toHaveTextContent(/Punomoćje.pdf/);

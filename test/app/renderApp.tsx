@@ -6,18 +6,16 @@ import { AppState, type AppStateStatus, BackHandler } from 'react-native';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import { AppProviders } from '@/providers/AppProviders';
 import { createAppServices } from '@/services/createAppServices';
+import type { NfcState } from '@/services/interfaces';
 import type { Settings } from '@/services/storage/types';
 import { createFakePlatform, type FakePlatform } from '@/test/fakes/createFakePlatform';
 import type { FakeCardOptions } from '@/test/fakes/FakeCard';
 import { createPdf } from '@/test/fixtures/pdfs';
 
-/** PACE and RSA run for real, and slowly under Babel. */
-const WAIT_OPTIONS = { timeout: 30_000 };
-
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
 const backListeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
 
-function subscribe<Listener>(listeners: Set<Listener>, listener: Listener) {
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return { remove: () => void listeners.delete(listener) };
 }
@@ -37,12 +35,15 @@ export async function renderApp({
   hasCardAccess = true,
   configure,
 }: AppOptions = {}) {
+  // A real timer, such as that of FlatList's batches, could update the tree outside act().
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
   jest
     .spyOn(AppState, 'addEventListener')
-    .mockImplementation((_, listener) => subscribe(appStateListeners, listener));
+    .mockImplementation((_, listener) => addListener(appStateListeners, listener));
   jest
     .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_, listener) => subscribe(backListeners, listener));
+    .mockImplementation((_, listener) => addListener(backListeners, listener));
 
   const platform = createFakePlatform(card);
   const services = createAppServices(platform);
@@ -57,26 +58,35 @@ export async function renderApp({
       <ExpoRoot context={getMockContext('./app')} location="/" />
     </AppProviders>,
   );
-  await screen.findAllByRole('heading', {}, WAIT_OPTIONS);
+  await screen.findAllByRole('heading');
   return { ...platform, services };
 }
 
 export function findText(text: string | RegExp) {
-  return screen.findByText(text, {}, WAIT_OPTIONS);
+  return screen.findByText(text);
 }
 
-export async function press(name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false }, WAIT_OPTIONS);
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'switch' = 'button',
+) {
+  const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
 
 export async function fillInput(label: string, text: string) {
-  const input = await screen.findByLabelText(label, {}, WAIT_OPTIONS);
+  const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** For use inside an act() scope. */
+export function emitAppState(appState: AppStateStatus) {
+  AppState.currentState = appState;
+  [...appStateListeners].forEach((listener) => listener(appState));
+}
+
 export async function setAppState(appState: AppStateStatus) {
-  await act(async () => [...appStateListeners].forEach((listener) => listener(appState)));
+  await act(async () => emitAppState(appState));
 }
 
 /** Android offers the event to the newest listener first. */
@@ -85,14 +95,22 @@ export async function pressBackButton() {
   await act(async () => [...backListeners].reverse().some((listener) => listener(event)));
 }
 
+/** Holds back the next result of `nfc.getState` until the returned function is called. */
+export function deferNfcState(platform: Pick<FakePlatform, 'nfc'>) {
+  let resolveState: (state: NfcState) => void;
+  const state = new Promise<NfcState>((resolve) => (resolveState = resolve));
+  jest.spyOn(platform.nfc, 'getState').mockReturnValueOnce(state);
+  return () => act(async () => resolveState('enabled'));
+}
+
 export async function openPlacement(platform: FakePlatform, bytes = createPdf()) {
   platform.queuePickedFiles({ 'Ugovor.pdf': bytes });
-  await press('Sign document');
+  await pressControl('Sign document');
 }
 
 export async function openPinSheet(platform: FakePlatform) {
   await openPlacement(platform);
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Enter your card PIN');
 }
 
@@ -102,5 +120,5 @@ export async function typePin(pin: string) {
 
 export async function submitPin(pin: string = TEST_CREDENTIALS.pin) {
   await typePin(pin);
-  await press('Sign');
+  await pressControl('Sign');
 }

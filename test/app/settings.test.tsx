@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 
-import { fillInput, findText, press, renderApp } from './renderApp';
+import { fillInput, findText, pressControl, pressBackButton, renderApp } from './renderApp';
 
 async function openAccessSetup() {
   const app = await renderApp();
-  await press('Settings');
-  await press(/Card access data/);
+  await pressControl('Settings');
+  await pressControl(/Card access data/);
   return app;
 }
 
@@ -22,9 +22,9 @@ describe('the language', () => {
 
   it('changes at once', async () => {
     await renderApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press('Crnogorski', 'radio');
+    await pressControl('Crnogorski', 'radio');
 
     expect(await findText('Podešavanja')).toBeVisible();
   });
@@ -34,7 +34,7 @@ describe('card access data', () => {
   it('opens for editing with the saved values', async () => {
     await openAccessSetup();
 
-    await press(/Enter manually/);
+    await pressControl(/Enter manually/);
 
     expect(await screen.findByLabelText('Card access number (CAN)')).toHaveDisplayValue(
       TEST_CREDENTIALS.can,
@@ -43,22 +43,44 @@ describe('card access data', () => {
 
   it('keeps the typed value when the save fails', async () => {
     const app = await openAccessSetup();
-    await press(/Enter manually/);
+    await pressControl(/Enter manually/);
     await fillInput('Card access number (CAN)', '111222');
     app.faults.setStorageFull(true);
 
-    await press('Save');
+    await pressControl('Save');
 
     await findText('Could not save. Try again.');
     expect(screen.getByLabelText('Card access number (CAN)')).toHaveDisplayValue('111222');
   });
 
+  it('keeps the typed value when the discard is cancelled', async () => {
+    await openAccessSetup();
+    await pressControl(/Enter manually/);
+    await fillInput('Card access number (CAN)', '111222');
+
+    await pressBackButton();
+    await pressControl('Cancel');
+
+    expect(screen.getByLabelText('Card access number (CAN)')).toHaveDisplayValue('111222');
+  });
+
+  it('closes the form once the discard is confirmed', async () => {
+    await openAccessSetup();
+    await pressControl(/Enter manually/);
+    await fillInput('Card access number (CAN)', '111222');
+
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    expect(await findText('Scan card back')).toBeVisible();
+  });
+
   it('is deleted after a confirmation', async () => {
     const app = await renderApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press('Delete card access data');
-    await press('Delete');
+    await pressControl('Delete card access data');
+    await pressControl('Delete');
 
     await findText('Not set up');
     expect(await app.services.cardAccess.getAccess()).toBeNull();
@@ -68,7 +90,7 @@ describe('card access data', () => {
 describe('the scanner', () => {
   it('saves nothing before Confirm', async () => {
     const app = await openAccessSetup();
-    await press(/Scan card back/);
+    await pressControl(/Scan card back/);
     await screen.findByTestId('camera', { includeHiddenElements: true });
 
     const frameText = app.card.getMrzLines().join('\n');
@@ -81,9 +103,9 @@ describe('the scanner', () => {
   it('offers the system settings when the permission is blocked', async () => {
     const app = await openAccessSetup();
     app.camera.requestPermission.mockResolvedValue('blocked');
-    await press(/Scan card back/);
+    await pressControl(/Scan card back/);
 
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(app.camera.openSettings).toHaveBeenCalledTimes(1);
   });

@@ -8,7 +8,7 @@ import {
   findText,
   openPinSheet,
   openPlacement,
-  press,
+  pressControl,
   pressBackButton,
   renderApp,
   setAppState,
@@ -22,7 +22,7 @@ describe('Sign document', () => {
     await openPinSheet(app);
     await submitPin();
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(app.sharing.sharePdfs).toHaveBeenCalledWith([
       app.files.getUri('documents', 'Ugovor-signed.pdf'),
@@ -34,7 +34,7 @@ describe('Sign document', () => {
     await openPinSheet(app);
     await submitPin();
 
-    await press('Done');
+    await pressControl('Done');
 
     await waitFor(() =>
       expect(app.files.listUris()).toEqual([app.files.getUri('documents', 'Ugovor-signed.pdf')]),
@@ -56,13 +56,13 @@ describe('Sign document', () => {
   it('keeps the placement across card access setup', async () => {
     const app = await renderApp({ hasCardAccess: false });
     await openPlacement(app);
-    await press('Top left', 'radio');
-    await press('Continue');
-    await press(/Enter manually/);
+    await pressControl('Top left', 'radio');
+    await pressControl('Continue');
+    await pressControl(/Enter manually/);
     await fillInput('Document number', 't 1234 5678');
     await fillInput('Date of birth', '1.2.1990.');
     await fillInput('Expiry date', '12032034');
-    await press('Save');
+    await pressControl('Save');
     await submitPin();
     await findText('Document signed');
 
@@ -75,8 +75,8 @@ describe('Sign document', () => {
     const app = await renderApp({ card: { nfc: 'off' } });
     await openPlacement(app);
 
-    await press('Continue');
-    await press('Open NFC settings');
+    await pressControl('Continue');
+    await pressControl('Open NFC settings');
 
     expect(app.nfc.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -105,6 +105,31 @@ describe('Sign document', () => {
 
     await findText('Punomoćje.pdf');
     expect(screen.queryByText('Ugovor.pdf', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('replaces a flow that waits for card access setup', async () => {
+    const app = await renderApp({ hasCardAccess: false });
+    await openPlacement(app);
+    await pressControl('Continue');
+    await pressControl(/Enter manually/);
+
+    await act(async () => app.sendIncomingFiles({ 'Punomoćje.pdf': createPdf() }));
+    await findText('Punomoćje.pdf');
+    await pressControl('Back');
+
+    expect(await findText('Sign with your ID card')).toBeVisible();
+  });
+
+  it('opens for the file of a cold start', async () => {
+    await renderApp({
+      configure: ({ files, incomingFiles }) =>
+        jest.spyOn(incomingFiles, 'subscribe').mockImplementationOnce((listener) => {
+          listener([files.addPickedFile('Punomoćje.pdf', createPdf())]);
+          return () => undefined;
+        }),
+    });
+
+    expect(await findText('Punomoćje.pdf')).toBeVisible();
   });
 });
 
@@ -138,9 +163,9 @@ describe('the PIN sheet', () => {
   it('accepts a PIN with letters', async () => {
     await openPinSheet(await renderApp({ card: { pin: 'Lozinka-2027' } }));
 
-    await press('My PIN has letters or is longer');
+    await pressControl('My PIN has letters or is longer');
     await fillInput('PIN', 'Lozinka-2027');
-    await press('Sign');
+    await pressControl('Sign');
 
     expect(await findText('Document signed')).toBeVisible();
   });
@@ -181,7 +206,7 @@ describe('the last try', () => {
     await openPinSheet(await renderApp({ card: { pinTriesLeft: 1 } }));
     await submitPin();
 
-    await press('Use the last try');
+    await pressControl('Use the last try');
     await submitPin();
 
     expect(await findText('Document signed')).toBeVisible();
@@ -191,7 +216,7 @@ describe('the last try', () => {
     await openPinSheet(await renderApp({ card: { pinTriesLeft: 0 } }));
     await submitPin();
 
-    await press('Unblock PIN');
+    await pressControl('Unblock PIN');
 
     expect(await screen.findByLabelText('PUK')).toBeVisible();
   });
@@ -215,7 +240,7 @@ describe('the tap sheet', () => {
   it('returns to the placement on Cancel', async () => {
     await waitForCard();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await findText('Place signature')).toBeVisible();
   });

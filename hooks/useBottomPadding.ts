@@ -1,0 +1,7 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_BOTTOM_PADDING = 16;
+
+export function useBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+}
