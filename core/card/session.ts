@@ -23,6 +23,7 @@ import type { CardGeneration } from './types';
 export interface CardSessionOptions extends ChannelOptions {
   /** Already connected. The caller closes it. */
   transport: Pick<CardTransport, 'transceive'>;
+  throwIfCancelled?(): void;
 }
 
 /**
@@ -35,6 +36,8 @@ export interface CardSession extends FileReader {
   selectApplication(aid: Uint8Array): Promise<boolean>;
   /** The card ended the channel, and its verified PINs with it. The next command opens a new one. */
   isChannelAborted(): boolean;
+  /** Call it before a command with a secret, whose rejection would mean an unknown outcome. */
+  throwIfCancelled(): void;
   /** Returns a copy of `secret` that `close` wipes, so that the caller may wipe its own any time. */
   retainSecret(secret: Uint8Array): Uint8Array;
   /** Wipes the channel keys and the retained secrets. */
@@ -143,6 +146,7 @@ export async function openCardSession(options: CardSessionOptions): Promise<Card
       return currentAid !== undefined;
     },
     isChannelAborted: () => isAborted,
+    throwIfCancelled: () => options.throwIfCancelled?.(),
     retainSecret(secret) {
       const copy = Uint8Array.from(secret);
       secrets.push(copy);

@@ -77,8 +77,13 @@ async function performTap<Result>(
     if (!accessKey) throw new AppError('accessMismatch', 'No card access data is saved');
 
     const openSession = async () => {
-      const getRandomBytes = (length: number) => cryptography.getRandomBytes(length);
-      const session = await openCardSession({ transport, accessKey, getRandomBytes, trace });
+      const session = await openCardSession({
+        transport,
+        accessKey,
+        trace,
+        getRandomBytes: (length) => cryptography.getRandomBytes(length),
+        throwIfCancelled: () => throwIfCancelled(signal),
+      });
       sessions.push(session);
       return session;
     };

@@ -58,6 +58,7 @@ const FORM_REFUSALS: number[] = [
 
 /** Sends a command that holds the new PIN. Without a verdict on it, either PIN may be valid. */
 async function transmitNewPin(session: CardSession, command: Command): Promise<Response> {
+  session.throwIfCancelled();
   const message = `Instruction ${formatHex(command.ins)} got no verdict`;
   const response = await session
     .transmit({ ...command, hasSecret: true })

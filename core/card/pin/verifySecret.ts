@@ -101,6 +101,7 @@ export async function verifySecret(session: CardSession, attempt: SecretAttempt)
   assertKnownCoding(attempt.object);
 
   attempt.onSend?.();
+  session.throwIfCancelled();
   const status = await transmitVerify(session, attempt.object, attempt.secret);
   if (status === Status.success) return;
   // A card decrements the counter before it compares, so a lower count would be no verdict here.

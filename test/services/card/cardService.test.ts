@@ -115,6 +115,22 @@ describe('a cancel of a PIN change', () => {
     await expect(card.changePin(createUpdate(pin), options)).rejects.toMatchObject({ code });
   });
 
+  it.each([
+    ['the counter is read', { ins: VERIFY, data: undefined }],
+    ['the first form is refused', { ins: CHANGE_REFERENCE_DATA, data: utf8ToBytes(NEW_PIN) }],
+  ])('while %s leaves no outcome unknown', async (_, { ins, data }) => {
+    const options = createTapOptions();
+    const { card } = await createTestServices({
+      changeForm: 'oldAndNew',
+      overrideStatus(command) {
+        if (command.ins === ins && command.data?.length === data?.length) options.cancel();
+        return undefined;
+      },
+    });
+    const change = card.changePin(createUpdate(pin), options);
+    await expect(change).rejects.toMatchObject({ code: 'cancelled' });
+  });
+
   it('does not hide a spent try', async () => {
     const { card, fakeCard } = await createTestServices();
     const change = card.changePin(
