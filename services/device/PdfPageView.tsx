@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
@@ -13,17 +14,13 @@ function toSourceUri(uri: string): string {
   return Platform.OS === 'ios' ? uri.replaceAll('%25', '%2525') : uri;
 }
 
-function NativePage(props: PdfPageViewProps & { onReload(): void }) {
-  const { uri, pageNumber, width, height, onLoad, onError, onReload } = props;
+function NativePage({ uri, pageNumber, width, height, onLoad, onError }: PdfPageViewProps) {
   const [isLoaded, setIsLoaded] = useState(false);
 
+  // A new Android view may report two loads: one from its attachment and one from its props.
   function handleLoadComplete() {
-    if (isLoaded) {
-      onReload();
-    } else {
-      setIsLoaded(true);
-      onLoad();
-    }
+    setIsLoaded(true);
+    onLoad();
   }
 
   // iOS computes the scale from page 1 while it loads, and from the shown page at each later
@@ -50,19 +47,21 @@ function NativePage(props: PdfPageViewProps & { onReload(): void }) {
 
 /**
  * With `singlePage`, the Android view resets its page to 1 after a load, and shows that page when
- * it loads again (on a prop change, or when its screen returns). So each load gets a new view.
+ * it loads again: on a prop change, or when its screen returns. So both get a new view.
  */
 export function PdfPageView(props: PdfPageViewProps) {
   const { uri, pageNumber, width, height } = props;
-  const [reloadCount, setReloadCount] = useState(0);
+  const navigation = useNavigation();
+  const [focusCount, setFocusCount] = useState(0);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    return navigation.addListener('focus', () => setFocusCount((count) => count + 1));
+  }, [navigation]);
 
   return (
     <View style={{ width, height, pointerEvents: 'none' }}>
-      <NativePage
-        key={`${reloadCount} ${pageNumber} ${uri}`}
-        {...props}
-        onReload={() => setReloadCount((count) => count + 1)}
-      />
+      <NativePage key={`${focusCount} ${pageNumber} ${uri}`} {...props} />
     </View>
   );
 }

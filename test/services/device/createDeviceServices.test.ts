@@ -25,6 +25,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
 // These libraries need their native code at import, and other suites cover their adapters.
+jest.mock('expo-router', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('@/services/device/camera/camera', () => ({ camera: {} }));
