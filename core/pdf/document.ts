@@ -1,4 +1,4 @@
-import { PDFBool, type PDFDict, PDFName, PDFRef } from 'pdf-lib/cjs/core';
+import { PDFBool, PDFRef } from 'pdf-lib/cjs/core';
 
 import { MAX_FILE_SIZE_BYTES } from '@/constants/limits';
 import { AppError, toAppError } from '@/core/errors';
@@ -6,9 +6,10 @@ import { AppError, toAppError } from '@/core/errors';
 import { doesSignatureForbidChanges, type FormSummary, summarizeForm } from './formFields';
 import { openPageTree, type PageTree } from './pageTree';
 import { type PdfData, readText } from './reader/fileAccess';
-import { createBudget, createDamagedError } from './reader/limits';
+import { createBudget, createDamagedError, LimitError } from './reader/limits';
 import { getDictionary, getValue, resolveDictionary } from './reader/lookup';
 import { PdfReader } from './reader/PdfReader';
+import type { LazyDictionary } from './reader/values';
 import { readXrefChain } from './reader/xrefChain';
 import { rebuildXref } from './reader/xrefRebuild';
 import type { Xref } from './reader/xrefSection';
@@ -19,7 +20,7 @@ const PDF_HEADER = '%PDF-';
 export interface PdfDocument {
   data: PdfData;
   reader: PdfReader;
-  catalog: PDFDict;
+  catalog: LazyDictionary;
   catalogReference: PDFRef;
   pageTree: PageTree;
 }
@@ -56,7 +57,7 @@ function openDocument(data: PdfData, xref: Xref): PdfDocument {
   if (xref.isEncrypted) throw new AppError('protected', 'The trailer has /Encrypt');
 
   const reader = new PdfReader(data, xref);
-  const root = xref.trailer.get(PDFName.of('Root'));
+  const root = xref.trailer.get('Root');
   const catalog = resolveDictionary(reader, root);
   if (!(root instanceof PDFRef) || !catalog) {
     throw createDamagedError('/Root is not a reference to a dictionary');
@@ -66,7 +67,7 @@ function openDocument(data: PdfData, xref: Xref): PdfDocument {
     reader,
     catalog,
     catalogReference: reader.followReferences(root),
-    pageTree: openPageTree(reader, catalog.get(PDFName.of('Pages'))),
+    pageTree: openPageTree(reader, catalog.get('Pages')),
   };
 }
 
@@ -89,16 +90,17 @@ export function readDocument<Result>(
       const appError = toAppError(error, 'damaged');
       if (appError.code !== 'damaged') throw appError;
       firstError ??= appError;
+      if (error instanceof LimitError) break;
     }
   }
   throw firstError;
 }
 
-/** Throws `dynamicForm` or `certified` if a signature must not be added. */
-export function readSignableForm({ reader, catalog }: PdfDocument): FormSummary {
+/** Throws `dynamicForm`, `certified` or `damaged` if a signature must not be added. */
+export function readSignableForm({ reader, catalog, pageTree }: PdfDocument): FormSummary {
   const form = getDictionary(reader, catalog, 'AcroForm');
   const needsRendering = getValue(reader, catalog, 'NeedsRendering') === PDFBool.True;
-  if (needsRendering && form?.has(PDFName.of('XFA'))) {
+  if (needsRendering && form?.has('XFA')) {
     throw new AppError('dynamicForm', 'The catalog has /NeedsRendering true and an XFA form');
   }
 
@@ -106,6 +108,10 @@ export function readSignableForm({ reader, catalog }: PdfDocument): FormSummary 
   const certification = getDictionary(reader, getDictionary(reader, catalog, 'Perms'), 'DocMDP');
   if (summary.isLocked || doesSignatureForbidChanges(reader, certification)) {
     throw new AppError('certified', 'A signature has permission level /P 1');
+  }
+  // A validator that compares revisions would then reject the earlier signatures.
+  if (summary.signatureCount > 0 && pageTree.hasRepeatedPage) {
+    throw createDamagedError('The page tree of a signed document lists a page more than once');
   }
   return summary;
 }

@@ -1,4 +1,4 @@
-import { PDFDict, PDFHexString, PDFName, type PDFObject, PDFString } from 'pdf-lib/cjs/core';
+import { PDFHexString, PDFName, type PDFObject, PDFString } from 'pdf-lib/cjs/core';
 
 import { MAX_NESTING_DEPTH } from './reader/limits';
 import {
@@ -9,11 +9,14 @@ import {
   getValue,
   type Resolver,
 } from './reader/lookup';
+import { LazyDictionary } from './reader/values';
 
 /** The /P value that permits no change to the document (ISO 32000-1 §12.8.2.2). */
 const NO_CHANGES_PERMISSION = 1;
 /** The UTF-8 byte order mark of PDF 2.0, as PDFDocEncoding decodes it. */
-const UTF8_BOM = /^ï»¿/;
+const UTF8_BOM = /^\xef\xbb\xbf/;
+/** Text is only compared with short strings, and decoding takes time for each character. */
+const MAX_DECODED_TEXT_SIZE = 256;
 
 export interface FormSummary {
   /** The partial names of the fields at every level. */
@@ -28,24 +31,29 @@ export interface FormSummary {
 
 function decodeText(value: PDFObject | undefined): string | undefined {
   const isText = value instanceof PDFString || value instanceof PDFHexString;
-  return isText ? value.decodeText().replace(UTF8_BOM, '') : undefined;
+  if (!isText || value.asString().length > MAX_DECODED_TEXT_SIZE) return undefined;
+  return value.decodeText().replace(UTF8_BOM, '');
 }
 
 /** Returns the field or its nearest ancestor that has `key`. */
-function findFieldWithKey(resolver: Resolver, field: PDFDict, key: string): PDFDict | undefined {
-  let current: PDFDict | undefined = field;
+function findFieldWithKey(
+  resolver: Resolver,
+  field: LazyDictionary,
+  key: string,
+): LazyDictionary | undefined {
+  let current: LazyDictionary | undefined = field;
   for (let depth = 0; current && depth < MAX_NESTING_DEPTH; depth++) {
-    if (current.has(PDFName.of(key))) return current;
+    if (current.has(key)) return current;
     current = getDictionary(resolver, current, 'Parent');
   }
   return undefined;
 }
 
-function isSignatureField(resolver: Resolver, field: PDFDict): boolean {
+function isSignatureField(resolver: Resolver, field: LazyDictionary): boolean {
   return getName(resolver, findFieldWithKey(resolver, field, 'FT'), 'FT') === 'Sig';
 }
 
-export function isSignedWidget(resolver: Resolver, annotation: PDFDict): boolean {
+export function isSignedWidget(resolver: Resolver, annotation: LazyDictionary): boolean {
   return (
     getName(resolver, annotation, 'Subtype') === 'Widget' &&
     isSignatureField(resolver, annotation) &&
@@ -54,7 +62,10 @@ export function isSignedWidget(resolver: Resolver, annotation: PDFDict): boolean
 }
 
 /** Checks the DocMDP transform, and the FieldMDP transform to which Acrobat copies a lock's /P. */
-export function doesSignatureForbidChanges(resolver: Resolver, signature?: PDFDict): boolean {
+export function doesSignatureForbidChanges(
+  resolver: Resolver,
+  signature?: LazyDictionary,
+): boolean {
   return getDictionaries(resolver, signature, 'Reference').some((reference) => {
     const method = getName(resolver, reference, 'TransformMethod');
     const parameters = getDictionary(resolver, reference, 'TransformParams');
@@ -65,7 +76,7 @@ export function doesSignatureForbidChanges(resolver: Resolver, signature?: PDFDi
   });
 }
 
-function listFields(resolver: Resolver, form: PDFDict | undefined): Set<PDFDict> {
+function listFields(resolver: Resolver, form: LazyDictionary | undefined): Set<LazyDictionary> {
   const fields = new Set(getDictionaries(resolver, form, 'Fields'));
   // A Set also iterates over the items that are added meanwhile, and ignores a repeated one.
   fields.forEach((field) => {
@@ -74,9 +85,9 @@ function listFields(resolver: Resolver, form: PDFDict | undefined): Set<PDFDict>
   return fields;
 }
 
-export function summarizeForm(resolver: Resolver, form: PDFDict | undefined): FormSummary {
+export function summarizeForm(resolver: Resolver, form: LazyDictionary | undefined): FormSummary {
   const fieldNames = new Set<string>();
-  const signatures = new Set<PDFDict>();
+  const signatures = new Set<LazyDictionary>();
   let isLocked = false;
   let dependsOnViewerAppearances = false;
 
@@ -86,7 +97,7 @@ export function summarizeForm(resolver: Resolver, form: PDFDict | undefined): Fo
     if (name !== undefined) fieldNames.add(name.replace(/\..*/s, ''));
 
     const value = getValue(resolver, field, 'V');
-    if (value instanceof PDFDict && isSignatureField(resolver, field)) {
+    if (value instanceof LazyDictionary && isSignatureField(resolver, field)) {
       signatures.add(value);
       const lock = getDictionary(resolver, field, 'Lock');
       isLocked ||=
@@ -95,7 +106,7 @@ export function summarizeForm(resolver: Resolver, form: PDFDict | undefined): Fo
     } else {
       const hasTextValue =
         value !== undefined && !(value instanceof PDFName) && decodeText(value) !== '';
-      const lacksAppearance = field.has(PDFName.of('Rect')) && !field.has(PDFName.of('AP'));
+      const lacksAppearance = field.has('Rect') && !field.has('AP');
       dependsOnViewerAppearances ||= hasTextValue || lacksAppearance;
     }
   }

@@ -1,7 +1,6 @@
-import type { PDFDict } from 'pdf-lib/cjs/core';
-
 import type { PageNode } from './pageTree';
 import { getNumber, getNumbers, type Resolver } from './reader/lookup';
+import type { LazyDictionary } from './reader/values';
 import type { Rectangle, Size } from './types';
 
 /** [left, bottom, right, top] in the page's default user space. */
@@ -27,7 +26,11 @@ function hasArea([left, bottom, right, top]: UserBox): boolean {
 }
 
 /** Returns `undefined` for a missing, malformed or empty rectangle. */
-export function readBox(resolver: Resolver, dictionary: PDFDict, key: string): UserBox | undefined {
+export function readBox(
+  resolver: Resolver,
+  dictionary: LazyDictionary,
+  key: string,
+): UserBox | undefined {
   const values = getNumbers(resolver, dictionary, key);
   if (values.length < 4) return undefined;
   const box = normalizeBox(values as UserBox);
@@ -36,7 +39,7 @@ export function readBox(resolver: Resolver, dictionary: PDFDict, key: string): U
 
 function findInherited<Value>(
   node: PageNode | undefined,
-  readValue: (dictionary: PDFDict) => Value | undefined,
+  readValue: (dictionary: LazyDictionary) => Value | undefined,
 ): Value | undefined {
   return node && (readValue(node.dictionary) ?? findInherited(node.parent, readValue));
 }

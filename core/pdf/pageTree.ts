@@ -1,14 +1,8 @@
-import type { PDFDict, PDFObject } from 'pdf-lib/cjs/core';
+import type { PDFObject } from 'pdf-lib/cjs/core';
 
-import { createDamagedError, MAX_NESTING_DEPTH } from './reader/limits';
-import {
-  getList,
-  getName,
-  getNumber,
-  type ObjectList,
-  resolveDictionary,
-  type Resolver,
-} from './reader/lookup';
+import { createBudget, createDamagedError, LimitError, MAX_NESTING_DEPTH } from './reader/limits';
+import { getArray, getName, getNumber, resolveDictionary, type Resolver } from './reader/lookup';
+import { LazyArray, type LazyDictionary } from './reader/values';
 
 /** A tree with at most this many pages is read whole, so its /Count values do not matter. */
 const FULL_TRAVERSAL_PAGE_COUNT = 16;
@@ -17,28 +11,25 @@ const CHECKED_PAGE_COUNT = 200;
 
 /** A page or an intermediate node, with the path that leads to it. */
 export interface PageNode {
-  dictionary: PDFDict;
+  dictionary: LazyDictionary;
   /** The node as its parent lists it: a reference or, against the standard, a direct dictionary. */
   item: PDFObject;
   parent?: PageNode;
   indexInParent: number;
   depth: number;
   /** `undefined` for a page. */
-  kids?: ObjectList;
+  kids?: LazyArray;
 }
 
 export interface PageTree {
   pageCount: number;
+  /** It is detected only in a tree that is read whole. */
+  hasRepeatedPage: boolean;
   /** `pageNumber` is from 1 to `pageCount`. */
   getPage(pageNumber: number): PageNode;
 }
 
-const NO_KIDS: ObjectList = {
-  size: () => 0,
-  get: (index) => {
-    throw new RangeError(`Index ${index} in an empty list`);
-  },
-};
+const NO_KIDS = new LazyArray('[]', createBudget());
 
 function readNode(
   resolver: Resolver,
@@ -49,13 +40,13 @@ function readNode(
   const dictionary = resolveDictionary(resolver, item);
   const type = getName(resolver, dictionary, 'Type');
   if (!item || !dictionary || (type !== undefined && type !== 'Page' && type !== 'Pages')) {
-    throw createDamagedError(`Page tree item ${item} is neither a page nor a node`);
+    throw createDamagedError(`Page tree kid ${indexInParent} is neither a page nor a node`);
   }
   const depth = parent ? parent.depth + 1 : 0;
   if (depth > MAX_NESTING_DEPTH) {
-    throw createDamagedError(`The page tree exceeds the depth limit of ${MAX_NESTING_DEPTH}`);
+    throw new LimitError(`The page tree exceeds the depth limit of ${MAX_NESTING_DEPTH}`);
   }
-  const listedKids = type === 'Page' ? undefined : getList(resolver, dictionary, 'Kids');
+  const listedKids = type === 'Page' ? undefined : getArray(resolver, dictionary, 'Kids');
   const kids = type === 'Pages' ? (listedKids ?? NO_KIDS) : listedKids;
   return { dictionary, item, parent, indexInParent, depth, kids };
 }
@@ -63,7 +54,7 @@ function readNode(
 function forEachKid(
   resolver: Resolver,
   node: PageNode,
-  kids: ObjectList,
+  kids: LazyArray,
   visitKid: (kid: PageNode) => void,
 ): void {
   for (let index = 0; index < kids.size(); index++) {
@@ -75,7 +66,7 @@ function getDeclaredCount(resolver: Resolver, node: PageNode): number {
   return node.kids ? (getNumber(resolver, node.dictionary, 'Count') ?? NaN) : 1;
 }
 
-function sumKidCounts(resolver: Resolver, node: PageNode, kids: ObjectList): number {
+function sumKidCounts(resolver: Resolver, node: PageNode, kids: LazyArray): number {
   let sum = 0;
   forEachKid(resolver, node, kids, (kid) => (sum += getDeclaredCount(resolver, kid)));
   return sum;
@@ -114,15 +105,18 @@ function findPage(resolver: Resolver, node: PageNode, pageIndex: number): PageNo
 
 function listPages(resolver: Resolver, root: PageNode): PageNode[] {
   const pages: PageNode[] = [];
-  const visitedNodes = new Set<PDFDict>();
+  const visitedNodes = new Set<LazyDictionary>();
   const visitNode = (node: PageNode) => {
-    // A repeated node may be a cycle. A repeated page would show the box twice.
+    if (!node.kids) {
+      pages.push(node);
+      return;
+    }
+    // A page may be listed twice, but a repeated node may be a cycle.
     if (visitedNodes.has(node.dictionary)) {
-      throw createDamagedError(`The page tree lists ${node.item} more than once`);
+      throw new LimitError(`The page tree lists a node at depth ${node.depth} more than once`);
     }
     visitedNodes.add(node.dictionary);
-    if (node.kids) forEachKid(resolver, node, node.kids, visitNode);
-    else pages.push(node);
+    forEachKid(resolver, node, node.kids, visitNode);
   };
   visitNode(root);
   return pages;
@@ -144,6 +138,7 @@ export function openPageTree(resolver: Resolver, rootItem: PDFObject | undefined
 
   return {
     pageCount,
+    hasRepeatedPage: new Set(pages?.map((page) => page.dictionary)).size < (pages?.length ?? 0),
     getPage(pageNumber) {
       const page =
         (pages ? undefined : findPage(resolver, root, pageNumber - 1)) ??

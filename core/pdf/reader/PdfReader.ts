@@ -1,12 +1,7 @@
 import { PDFNull, type PDFObject, PDFRef } from 'pdf-lib/cjs/core';
 
-import {
-  type IndirectObject,
-  type ParsedObject,
-  type PdfData,
-  readIndirectObject,
-} from './fileAccess';
-import { createDamagedError, MAX_NESTING_DEPTH } from './limits';
+import { type IndirectObject, type PdfData, readIndirectObject } from './fileAccess';
+import { createDamagedError, LimitError, MAX_NESTING_DEPTH, spendBudget } from './limits';
 import type { Resolver } from './lookup';
 import { type ObjectStream, openObjectStream } from './objectStream';
 import { readStream } from './streams';
@@ -16,7 +11,7 @@ import type { Xref } from './xrefSection';
 export class PdfReader implements Resolver {
   readonly xref: Xref;
   private readonly data: PdfData;
-  private readonly objects = new Map<PDFRef, ParsedObject | undefined>();
+  private readonly objects = new Map<PDFRef, PDFObject | undefined>();
   private readonly objectStreams = new Map<number, ObjectStream>();
   private openingStreamCount = 0;
 
@@ -26,8 +21,7 @@ export class PdfReader implements Resolver {
   }
 
   resolve(value: PDFObject | undefined): PDFObject | undefined {
-    const resolved =
-      value instanceof PDFRef ? this.getObject(this.followReferences(value))?.value : value;
+    const resolved = value instanceof PDFRef ? this.getObject(this.followReferences(value)) : value;
     return resolved === PDFNull ? undefined : resolved;
   }
 
@@ -35,26 +29,27 @@ export class PdfReader implements Resolver {
   followReferences(reference: PDFRef): PDFRef {
     let current = reference;
     for (let depth = 0; depth < MAX_NESTING_DEPTH; depth++) {
-      const value = this.getObject(current)?.value;
+      const value = this.getObject(current);
       if (!(value instanceof PDFRef)) return current;
       current = value;
     }
-    throw createDamagedError(`The reference chain of ${reference} has no end`);
+    throw new LimitError(`The reference chain of ${reference} has no end`);
   }
 
   /** Returns `undefined` for an object that is free or has another generation. */
-  getObject(reference: PDFRef): ParsedObject | undefined {
+  private getObject(reference: PDFRef): PDFObject | undefined {
     if (!this.objects.has(reference)) this.objects.set(reference, this.loadObject(reference));
     return this.objects.get(reference);
   }
 
-  private loadObject({ objectNumber, generationNumber }: PDFRef): ParsedObject | undefined {
+  private loadObject({ objectNumber, generationNumber }: PDFRef): PDFObject | undefined {
+    spendBudget(this.data.budget, 'valueCount', 1);
     const entry = this.xref.findEntry(objectNumber);
     if (entry.type === 'compressed' && generationNumber === 0) {
       return this.getObjectStream(entry.streamNumber).readObject(objectNumber);
     }
     if (entry.type === 'uncompressed' && generationNumber === entry.generation) {
-      return this.readObjectAt(entry.offset, objectNumber);
+      return this.readObjectAt(entry.offset, objectNumber).value;
     }
     return undefined;
   }
@@ -79,7 +74,7 @@ export class PdfReader implements Resolver {
     }
     // The /Length of an object stream may be stored in that same stream.
     if (++this.openingStreamCount > MAX_NESTING_DEPTH) {
-      throw createDamagedError(`Object stream ${streamNumber} depends on itself`);
+      throw new LimitError(`Object stream ${streamNumber} depends on itself`);
     }
     const stream = readStream(this.data, this, this.readObjectAt(entry.offset, streamNumber));
     const objectStream = openObjectStream(stream, this, this.data.budget);

@@ -1,23 +1,10 @@
-import {
-  PDFArray,
-  PDFDict,
-  PDFName,
-  PDFNull,
-  PDFNumber,
-  type PDFObject,
-  PDFRef,
-} from 'pdf-lib/cjs/core';
+import { PDFName, PDFNull, PDFNumber, type PDFObject, PDFRef } from 'pdf-lib/cjs/core';
 
-import { ReferenceArray } from './ReferenceArray';
+import { LazyArray, LazyDictionary } from './values';
 
 /** Follows an indirect reference. Null and a missing object are both `undefined`. */
 export interface Resolver {
   resolve(value: PDFObject | undefined): PDFObject | undefined;
-}
-
-export interface ObjectList {
-  size(): number;
-  get(index: number): PDFObject;
 }
 
 /** For trailers, which are read before any reference can be followed. */
@@ -25,17 +12,17 @@ export const DIRECT_RESOLVER: Resolver = {
   resolve: (value) => (value === PDFNull || value instanceof PDFRef ? undefined : value),
 };
 
-type Container = PDFDict | undefined;
+type Container = LazyDictionary | undefined;
 
 export function getValue(resolver: Resolver, container: Container, key: string) {
-  return resolver.resolve(container?.get(PDFName.of(key)));
+  return resolver.resolve(container?.get(key));
 }
 
 // The functions below return `undefined` for a value of another type, as viewers do.
 
 export function resolveDictionary(resolver: Resolver, value: PDFObject | undefined) {
   const resolved = resolver.resolve(value);
-  return resolved instanceof PDFDict ? resolved : undefined;
+  return resolved instanceof LazyDictionary ? resolved : undefined;
 }
 
 function resolveNumber(resolver: Resolver, value: PDFObject | undefined) {
@@ -57,23 +44,19 @@ export function getName(resolver: Resolver, container: Container, key: string) {
   return value instanceof PDFName ? value.asString().slice(1) : undefined;
 }
 
-export function getList(
-  resolver: Resolver,
-  container: Container,
-  key: string,
-): ObjectList | undefined {
+export function getArray(resolver: Resolver, container: Container, key: string) {
   const value = getValue(resolver, container, key);
-  return value instanceof PDFArray || value instanceof ReferenceArray ? value : undefined;
+  return value instanceof LazyArray ? value : undefined;
 }
 
 /** Returns the items of an array unresolved, and no items if the value is not an array. */
 export function getItems(resolver: Resolver, container: Container, key: string): PDFObject[] {
-  const list = getList(resolver, container, key);
-  return list ? Array.from({ length: list.size() }, (_, index) => list.get(index)) : [];
+  const array = getArray(resolver, container, key);
+  return array?.getItemSources().map((_, index) => array.get(index)!) ?? [];
 }
 
 /** Skips the items that are not dictionaries. */
-export function getDictionaries(resolver: Resolver, container: Container, key: string): PDFDict[] {
+export function getDictionaries(resolver: Resolver, container: Container, key: string) {
   return getItems(resolver, container, key).flatMap(
     (item) => resolveDictionary(resolver, item) ?? [],
   );

@@ -1,11 +1,14 @@
-import { createMemorySource, decodeLatin1 } from '../bytes';
-import { parseAt, type ParsedObject, parseValue } from './fileAccess';
+import type { PDFObject } from 'pdf-lib/cjs/core';
+
+import { createMemorySource } from '../bytes';
+import { readText, scanAt } from './fileAccess';
 import { type Budget, createDamagedError, spendBudget } from './limits';
 import { getNumber, type Resolver } from './lookup';
 import type { DecodedStream } from './streams';
+import { readValue } from './values';
 
 export interface ObjectStream {
-  readObject(objectNumber: number): ParsedObject;
+  readObject(objectNumber: number): PDFObject;
 }
 
 /** Parses the index of an object stream (ISO 32000-1 §7.5.7), and each object on access. */
@@ -18,9 +21,9 @@ export function openObjectStream(
   const data = { ...createMemorySource(bytes), budget };
 
   const offsets = new Map<number, number>();
-  const indexText = decodeLatin1(bytes.subarray(0, firstOffset));
+  const indexText = readText(data, 0, firstOffset);
   for (const [, objectNumber, offset] of indexText.matchAll(/(\d{1,10})\s+(\d{1,10})/g)) {
-    spendBudget(budget, 'valueCount', 1);
+    spendBudget(budget, 'tokenCount', 2);
     offsets.set(Number(objectNumber), firstOffset + Number(offset));
   }
 
@@ -30,7 +33,7 @@ export function openObjectStream(
       if (offset === undefined) {
         throw createDamagedError(`Object ${objectNumber} is not in its object stream`);
       }
-      return parseAt(data, offset, parseValue);
+      return scanAt(data, offset, readValue);
     },
   };
 }

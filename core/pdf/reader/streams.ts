@@ -1,19 +1,20 @@
 import { Inflate } from 'pako';
-import { decodePDFRawStream, PDFDict, PDFName, PDFRawStream } from 'pdf-lib/cjs/core';
+import { decodePDFRawStream, PDFName, PDFRawStream } from 'pdf-lib/cjs/core';
 
 import { joinBytes } from '../bytes';
+import { decodeCached } from './decodeCache';
 import { findKeyword, type IndirectObject, type PdfData, readText } from './fileAccess';
 import { type Budget, createDamagedError, spendBudget } from './limits';
 import { getItems, getNumber, getValue, resolveDictionary, type Resolver } from './lookup';
-import { EMPTY_CONTEXT } from './ObjectParser';
 import { reversePredictor } from './predictor';
+import { EMPTY_CONTEXT, LazyDictionary } from './values';
 
 const FILTER_CHUNK_SIZE = 16_384;
 const ZLIB_HEADER_SIZE = 2;
 const STREAM_END_WINDOW_SIZE = 32;
 
 export interface DecodedStream {
-  dictionary: PDFDict;
+  dictionary: LazyDictionary;
   bytes: Uint8Array;
 }
 
@@ -51,9 +52,9 @@ function applyFilter(input: Uint8Array, filter: PDFName, earlyChange: number, bu
 }
 
 /** /Filter and /DecodeParms are each one value or an array. */
-function getFilterItems(resolver: Resolver, dictionary: PDFDict, key: string) {
+function getFilterItems(resolver: Resolver, dictionary: LazyDictionary, key: string) {
   const value = getValue(resolver, dictionary, key);
-  const isSingle = value instanceof PDFName || value instanceof PDFDict;
+  const isSingle = value instanceof PDFName || value instanceof LazyDictionary;
   return isSingle ? [value] : getItems(resolver, dictionary, key);
 }
 
@@ -71,7 +72,7 @@ export function readStream(
   resolver: Resolver,
   { objectNumber, value: dictionary, isStream, endOffset }: IndirectObject,
 ): DecodedStream {
-  if (!(dictionary instanceof PDFDict) || !isStream) {
+  if (!(dictionary instanceof LazyDictionary) || !isStream) {
     throw createDamagedError(`Object ${objectNumber} is not a stream`);
   }
   const length = findStreamLength(data, endOffset, getNumber(resolver, dictionary, 'Length'));
@@ -86,13 +87,17 @@ export function readStream(
     }
     const parameters = resolveDictionary(resolver, parameterItems[index]);
     const getParameter = (key: string) => getNumber(resolver, parameters, key);
-    const decoded = applyFilter(bytes, filter, getParameter('EarlyChange') ?? 1, data.budget);
-    bytes = reversePredictor(decoded, {
+    const settings = {
+      filterName: filter.asString(),
+      earlyChange: getParameter('EarlyChange') ?? 1,
       predictor: getParameter('Predictor') ?? 1,
       columnCount: getParameter('Columns') ?? 1,
       colorCount: getParameter('Colors') ?? 1,
       bitsPerComponent: getParameter('BitsPerComponent') ?? 8,
-    });
+    };
+    bytes = decodeCached(bytes, JSON.stringify(settings), data.budget, (input) =>
+      reversePredictor(applyFilter(input, filter, settings.earlyChange, data.budget), settings),
+    );
   });
   return { dictionary, bytes };
 }

@@ -1,11 +1,11 @@
-import { PDFName } from 'pdf-lib/cjs/core';
-
 import { type PdfData, readText } from './fileAccess';
 import {
   createDamagedError,
+  LimitError,
   MAX_OBJECT_NUMBER,
   MAX_TRAILING_SIZE,
   MAX_XREF_SECTION_COUNT,
+  spendBudget,
 } from './limits';
 import { DIRECT_RESOLVER, getNumber } from './lookup';
 import {
@@ -22,6 +22,8 @@ const TAIL_SIZES = [1024, MAX_TRAILING_SIZE];
 /** How far an offset may miss the start of its xref section. */
 const OFFSET_TOLERANCE = 32;
 const SECTION_START = /xref|\d+\s+\d+\s+obj/g;
+const OBJECT_HEADER = /^\s*(\d+)\s+\d+\s+obj/;
+const OBJECT_HEADER_WINDOW_SIZE = 32;
 
 /** One revision of the file: its xref section and, in a hybrid file, the stream of /XRefStm. */
 interface Revision {
@@ -46,6 +48,24 @@ function readStartOffset(data: PdfData): number {
   throw createDamagedError(`No startxref in the last ${MAX_TRAILING_SIZE} bytes`);
 }
 
+/**
+ * An edit that moved a section has probably moved objects too. A viewer repairs such a file because
+ * its startxref is wrong, and would stop doing so after an update with a correct one.
+ */
+function assertObjectOffsets(data: PdfData, { subsections }: XrefSection): void {
+  for (const { firstNumber, count, readEntry } of subsections) {
+    spendBudget(data.budget, 'valueCount', count);
+    for (let index = 0; index < count; index++) {
+      const entry = readEntry(index);
+      if (entry.type !== 'uncompressed') continue;
+      const header = OBJECT_HEADER.exec(readText(data, entry.offset, OBJECT_HEADER_WINDOW_SIZE));
+      if (Number(header?.[1]) !== firstNumber + index) {
+        throw createDamagedError(`Object ${firstNumber + index} is not at offset ${entry.offset}`);
+      }
+    }
+  }
+}
+
 /** Returns the section that starts at `offset`, or within OFFSET_TOLERANCE bytes of it. */
 function readSection(data: PdfData, offset: number): { section: XrefSection; offset: number } {
   const start = Math.max(0, offset - OFFSET_TOLERANCE);
@@ -62,6 +82,7 @@ function readSection(data: PdfData, offset: number): { section: XrefSection; off
       : readXrefStream(data, start + index);
   // Validators identify a signed revision by its startxref value, so one that works is kept.
   const isUsable = start + index >= offset && text.slice(offset - start, index).trim() === '';
+  if (!isUsable) assertObjectOffsets(data, section);
   return { section, offset: isUsable ? offset : start + index };
 }
 
@@ -80,10 +101,10 @@ function readRevisions(data: PdfData, newestSection: XrefSection): Revision[] {
     const previousOffset = getNumber(DIRECT_RESOLVER, section.trailer, 'Prev');
     if (!previousOffset) return revisions;
     if (visitedOffsets.has(previousOffset)) {
-      throw createDamagedError(`The xref chain has a cycle at offset ${previousOffset}`);
+      throw new LimitError(`The xref chain has a cycle at offset ${previousOffset}`);
     }
     if (revisions.length === MAX_XREF_SECTION_COUNT) {
-      throw createDamagedError(`The xref chain exceeds ${MAX_XREF_SECTION_COUNT} sections`);
+      throw new LimitError(`The xref chain exceeds ${MAX_XREF_SECTION_COUNT} sections`);
     }
     visitedOffsets.add(previousOffset);
     section = readSection(data, previousOffset).section;
@@ -123,16 +144,15 @@ export function readXrefChain(data: PdfData): Xref {
   const sections = revisions.flatMap(({ section, hiddenSection }) =>
     hiddenSection ? [section, hiddenSection] : [section],
   );
-  const rootSection = sections.find(({ trailer }) => trailer.has(PDFName.of('Root')));
+  const rootSection = sections.find(({ trailer }) => trailer.has('Root'));
   if (!rootSection) throw createDamagedError('No trailer has /Root');
 
   return {
     kind: newest.section.kind,
     offset: newest.offset,
     trailer: rootSection.trailer,
-    trailerBytes: rootSection.trailerBytes,
     unlistedPositions: [],
-    isEncrypted: sections.some(({ trailer }) => trailer.has(PDFName.of('Encrypt'))),
+    isEncrypted: sections.some(({ trailer }) => trailer.has('Encrypt')),
     nextObjectNumber: findNextObjectNumber(sections),
     findEntry: (objectNumber) => findChainEntry(revisions, objectNumber),
   };

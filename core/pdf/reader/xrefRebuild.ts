@@ -1,6 +1,6 @@
-import { PDFDict, PDFName, PDFRef } from 'pdf-lib/cjs/core';
+import { PDFRef } from 'pdf-lib/cjs/core';
 
-import { findKeyword, parseAt, type PdfData, readIndirectObject, readText } from './fileAccess';
+import { findKeyword, type PdfData, readIndirectObject, readText, scanAt } from './fileAccess';
 import {
   createDamagedError,
   MAX_OBJECT_NUMBER,
@@ -9,16 +9,17 @@ import {
 } from './limits';
 import { DIRECT_RESOLVER, getName, getNumber } from './lookup';
 import { findStreamLength } from './streams';
+import { LazyDictionary } from './values';
 import { FREE_ENTRY, type ObjectPosition, type Xref } from './xrefSection';
 import { readTrailer } from './xrefTable';
 
 /** Skips the end of the previous object and comments. */
 function findNextToken(data: PdfData, offset: number) {
-  return parseAt(data, offset, (parser) => {
-    parser.acceptKeyword('endstream');
-    parser.acceptKeyword('endobj');
-    const isBodyEnd = parser.acceptKeyword('xref');
-    return { isBodyEnd, offset: offset + parser.offset };
+  return scanAt(data, offset, (scanner) => {
+    scanner.acceptKeyword('endstream');
+    scanner.acceptKeyword('endobj');
+    const isBodyEnd = scanner.acceptKeyword('xref');
+    return { isBodyEnd, offset: offset + scanner.offset };
   });
 }
 
@@ -32,7 +33,7 @@ function scanBody(data: PdfData): { positions: Map<number, ObjectPosition>; endO
       data,
       offset,
     );
-    const dictionary = value instanceof PDFDict ? value : undefined;
+    const dictionary = value instanceof LazyDictionary ? value : undefined;
     const isUsable =
       objectNumber > 0 &&
       objectNumber < MAX_OBJECT_NUMBER &&
@@ -57,9 +58,9 @@ function scanBody(data: PdfData): { positions: Map<number, ObjectPosition>; endO
 export function rebuildXref(data: PdfData): Xref {
   const { positions, endOffset } = scanBody(data);
   const trailerOffset = findKeyword(data, endOffset, 'trailer');
-  const { trailer, trailerBytes } = readTrailer(data, trailerOffset);
+  const trailer = readTrailer(data, trailerOffset);
   const ending = readText(data, trailerOffset, MAX_TRAILING_SIZE);
-  if (trailer.has(PDFName.of('Prev')) || /\d\s+obj\b|trailer/.test(ending.slice(1))) {
+  if (trailer.has('Prev') || /\d\s+obj\b|trailer/.test(ending.slice(1))) {
     throw createDamagedError(`The trailer at offset ${trailerOffset} is not the only one`);
   }
 
@@ -67,10 +68,9 @@ export function rebuildXref(data: PdfData): Xref {
     kind: 'table',
     offset: undefined,
     trailer,
-    trailerBytes,
     unlistedPositions: [...positions.values()],
-    isEncrypted: trailer.has(PDFName.of('Encrypt')),
-    nextObjectNumber: Math.max(0, ...positions.keys()) + 1,
+    isEncrypted: trailer.has('Encrypt'),
+    nextObjectNumber: [...positions.keys()].reduce((max, number) => Math.max(max, number), 0) + 1,
     findEntry(objectNumber) {
       const position = positions.get(objectNumber);
       if (!position) return FREE_ENTRY;

@@ -1,6 +1,7 @@
-import type { PDFDict, PDFRef } from 'pdf-lib/cjs/core';
+import type { PDFRef } from 'pdf-lib/cjs/core';
 
 import { createDamagedError, MAX_OBJECT_NUMBER } from './limits';
+import type { LazyDictionary } from './values';
 
 export type XrefKind = 'table' | 'stream';
 
@@ -18,12 +19,8 @@ export interface XrefSubsection {
   readEntry(index: number): XrefEntry;
 }
 
-export interface Trailer {
-  trailer: PDFDict;
-  trailerBytes: Uint8Array;
-}
-
-export interface XrefSection extends Trailer {
+export interface XrefSection {
+  trailer: LazyDictionary;
   kind: XrefKind;
   /** As returned by `indexSubsections`. */
   subsections: XrefSubsection[];
@@ -37,7 +34,8 @@ export interface ObjectPosition {
 }
 
 /** The cross-reference data of a whole file. The trailer is the newest one that has /Root. */
-export interface Xref extends Trailer {
+export interface Xref {
+  trailer: LazyDictionary;
   /** The kind of the newest section. */
   kind: XrefKind;
   /** The offset of the newest section, or `undefined` if the file's own data is unusable. */

@@ -67,7 +67,6 @@ export function readXrefStream(data: PdfData, offset: number): XrefSection {
   return {
     kind: 'stream',
     trailer: dictionary,
-    trailerBytes: object.sourceBytes,
     subsections: indexSubsections(subsections),
     streamNumber: object.objectNumber,
   };

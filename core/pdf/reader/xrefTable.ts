@@ -1,11 +1,9 @@
-import { PDFDict } from 'pdf-lib/cjs/core';
-
-import { findKeyword, parseAt, parseValue, type PdfData, readText } from './fileAccess';
+import { findKeyword, type PdfData, readText, scanAt } from './fileAccess';
 import { createDamagedError, spendBudget } from './limits';
+import { LazyDictionary, readValue } from './values';
 import {
   FREE_ENTRY,
   indexSubsections,
-  type Trailer,
   type XrefEntry,
   type XrefSection,
   type XrefSubsection,
@@ -59,7 +57,7 @@ function readIrregularBody(data: PdfData, offset: number): TableBody {
   const ranges: { firstNumber: number; entries: string[] }[] = [];
   const text = readText(data, offset, endOffset - offset);
   for (const [line, first, type] of text.matchAll(/(\d{1,10})[ \t]+\d{1,10}(?:[ \t]+([nf]))?/g)) {
-    spendBudget(data.budget, 'valueCount', 1);
+    spendBudget(data.budget, 'tokenCount', 3);
     if (type) ranges.at(-1)?.entries.push(line);
     else ranges.push({ firstNumber: Number(first), entries: [] });
   }
@@ -72,15 +70,15 @@ function readIrregularBody(data: PdfData, offset: number): TableBody {
 }
 
 /** `offset` is the position of the `trailer` keyword, or of whitespace before it. */
-export function readTrailer(data: PdfData, offset: number): Trailer {
-  const { value, sourceBytes } = parseAt(data, offset, (parser, window) => {
-    parser.acceptKeyword('trailer');
-    return parseValue(parser, window);
+export function readTrailer(data: PdfData, offset: number): LazyDictionary {
+  const value = scanAt(data, offset, (scanner) => {
+    scanner.acceptKeyword('trailer');
+    return readValue(scanner);
   });
-  if (!(value instanceof PDFDict)) {
+  if (!(value instanceof LazyDictionary)) {
     throw createDamagedError(`The trailer at offset ${offset} is not a dictionary`);
   }
-  return { trailer: value, trailerBytes: sourceBytes };
+  return value;
 }
 
 /** `offset` is the position after the `xref` keyword. */
@@ -89,7 +87,7 @@ export function readXrefTable(data: PdfData, offset: number): XrefSection {
     readStandardBody(data, offset) ?? readIrregularBody(data, offset);
   return {
     kind: 'table',
-    ...readTrailer(data, endOffset),
+    trailer: readTrailer(data, endOffset),
     subsections: indexSubsections(subsections),
   };
 }

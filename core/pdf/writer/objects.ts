@@ -1,7 +1,7 @@
 import { type PDFObject, PDFRef } from 'pdf-lib/cjs/core';
 
 import { encodeLatin1 } from '../bytes';
-import { EMPTY_CONTEXT } from '../reader/ObjectParser';
+import { EMPTY_CONTEXT } from '../reader/values';
 
 const DECIMAL_DIGIT_COUNT = 6;
 

@@ -1,12 +1,12 @@
 import { PDFHexString, PDFRef, PDFString } from 'pdf-lib/cjs/core';
 
-import { decodeLatin1, encodeLatin1 } from '../bytes';
+import { encodeLatin1 } from '../bytes';
 import { getItems } from '../reader/lookup';
 import type { PdfReader } from '../reader/PdfReader';
 import type { ObjectPosition, XrefKind } from '../reader/xrefSection';
 import { XREF_ENTRY_TYPE } from '../reader/xrefStream';
 import { type AllocateReference, serializeRawStream } from './objects';
-import { formatSourceDictionary, parseSourceDictionary, type SourceDictionary } from './sourceText';
+import { formatSourceDictionary, type SourceEntries } from './sourceText';
 
 const FREE_LIST_HEAD = '0 1\n0000000000 65535 f \n';
 /** Type, offset and generation. */
@@ -20,7 +20,7 @@ export interface XrefPlan {
   kind: XrefKind;
   previousOffset: number | undefined;
   unlistedPositions: ObjectPosition[];
-  trailer: SourceDictionary;
+  trailer: SourceEntries;
   /** The source text of the first /ID string, which stays the same in every revision. */
   permanentId?: string;
   /** The first object number that the update's objects leave free. */
@@ -29,13 +29,13 @@ export interface XrefPlan {
 
 /** Call it after the last object of the update has its reference. */
 export function planXref(reader: PdfReader, allocateReference: AllocateReference): XrefPlan {
-  const { kind, offset, trailer, trailerBytes, unlistedPositions } = reader.xref;
+  const { kind, offset, trailer, unlistedPositions } = reader.xref;
   const id = reader.resolve(getItems(reader, trailer, 'ID')[0]);
   return {
     kind,
     previousOffset: offset,
     unlistedPositions,
-    trailer: parseSourceDictionary(decodeLatin1(trailerBytes)),
+    trailer: trailer.entries,
     permanentId: id instanceof PDFString || id instanceof PDFHexString ? id.toString() : undefined,
     nextObjectNumber: allocateReference().objectNumber,
   };

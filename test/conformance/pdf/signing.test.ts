@@ -4,7 +4,7 @@ import { SIGNATURE_BOX_SIZE } from '@/core/pdf/placement';
 import { CORNERS, type Placement } from '@/core/pdf/types';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 import { createEcKey, RSA_SIGNING_KEY } from '@/test/fakes/testKeys';
-import { createPdf } from '@/test/fixtures/pdfs';
+import { createPdf, createRepeatedPagePdf } from '@/test/fixtures/pdfs';
 import { appendRevision } from '@/test/fixtures/pdfWriter';
 
 import { verifyCades } from '../validators/openssl';
@@ -55,6 +55,15 @@ it.each(['disable', 'generate'])('signs a linearized file (object streams: %s)',
   const originalPath = workspace.writeInput(createPdf({ pageCount: 40, fanOut: 5 }));
   const args = ['--linearize', `--object-streams=${mode}`, originalPath, '-'];
   const inputPath = workspace.writeInput(readProgramOutput('qpdf', args));
+  const outputPath = await workspace.signFile(inputPath);
+
+  expectValidSignature(workspace, outputPath);
+  expectNoNewQpdfWarning({ inputPath, outputPath });
+  expectBoxAsPreviewed({ inputPath, outputPath });
+});
+
+it('signs a file that lists a page twice', async () => {
+  const inputPath = workspace.writeInput(createRepeatedPagePdf());
   const outputPath = await workspace.signFile(inputPath);
 
   expectValidSignature(workspace, outputPath);

@@ -1,8 +1,13 @@
 import { buildSignatureUpdate, embedSignature, planSignature } from '@/core/pdf/incrementalUpdate';
 import { inspectPdf, readPageLayout } from '@/core/pdf/inspect';
 import { DEFAULT_PLACEMENT } from '@/core/pdf/placement';
-import { createMemorySource, createPdf, createSignedPdf } from '@/test/fixtures/pdfs';
-import { joinParts, toText } from '@/test/fixtures/pdfWriter';
+import {
+  createMemorySource,
+  createPdf,
+  createRepeatedPagePdf,
+  createSignedPdf,
+} from '@/test/fixtures/pdfs';
+import { joinParts, type PdfObjects, toBytes, toText } from '@/test/fixtures/pdfWriter';
 
 import { createUpdate, createUpdateText, signFile, UPDATE_OPTIONS } from './signForTest';
 
@@ -66,6 +71,14 @@ describe('the xref section', () => {
     expect(update).toMatch(/\nxref\n0 1\n.*\n1 1\n.*\n22 1\n.*\n24 \d+\n/);
   });
 
+  it('lists every object anew if a small edit has moved objects that signing does not read', () => {
+    const text = toText(createPdf({ objects: { 30: '(old)', 31: '(moved)' } }));
+
+    expect(createUpdateText(toBytes(text.replace('(old)', '(edited)')))).toMatch(
+      /\nxref\n0 1\n.*\n1 3\n/,
+    );
+  });
+
   it('starts on a new line if the file ends without one', () => {
     expect(createUpdateText(createPdf().slice(0, -1))).toMatch(/^\n22 0 obj/);
   });
@@ -88,6 +101,14 @@ describe('an existing object', () => {
     expect(createUpdateText(file)).toContain('/Annots [4 0 R % link ]\n 24 0 R]');
   });
 
+  it('keeps 6,000 direct annotations', () => {
+    const link =
+      '<</Subtype/Link/Rect[10.5 300.25 20.5 310.75]/Border[0 0 0]/A<</S/URI/URI(https://example.com/a/page)>>>>';
+    const update = createUpdateText(createPdf({ pageEntries: `/Annots [${link.repeat(6000)}]` }));
+
+    expect(update.split(link)).toHaveLength(6001);
+  });
+
   it('is not changed if other pages share it as /Annots', () => {
     const file = signFile(createPdf({ pageEntries: '/Annots 4 0 R', objects: { 4: '[]' } }));
 
@@ -107,6 +128,17 @@ describe('the form', () => {
 
   it('keeps its fields and gets the signature flags', () => {
     expect(createFormUpdate('', '<< >>')).toContain('/Fields [4 0 R 24 0 R]\n/SigFlags 3');
+  });
+
+  it('may have 15,000 fields', () => {
+    const widget =
+      '/Subtype /Widget /F 4 /Rect [0 0 9 9] /MK << /BC [0 0 0] /BG [1 1 1] >> /BS << /W 1 >>';
+    const numbers = Array.from({ length: 15_000 }, (_, index) => 100 + index);
+    const objects: PdfObjects = {};
+    for (const number of numbers) objects[number] = `<< /FT /Tx /T (${number}) /V (a) ${widget} >>`;
+    const catalogEntries = `/AcroForm << /Fields [${numbers.join(' 0 R ')} 0 R] >>`;
+
+    expect(createUpdateText(createPdf({ catalogEntries, objects }))).toContain('/T (Signature1)');
   });
 
   it('loses /NeedAppearances if no field depends on it', () => {
@@ -151,6 +183,14 @@ describe('the update', () => {
     expect(createUpdateText(file, { ...DEFAULT_PLACEMENT, page })).toMatch(
       new RegExp(`^${18 + 2 * page} 0 obj`),
     );
+  });
+
+  it('shows the box on each occurrence of a page that is listed twice', () => {
+    const source = createMemorySource(signFile(createRepeatedPagePdf()));
+    const countBoxes = (pageNumber: number) =>
+      readPageLayout(source, pageNumber).signatureBoxes.length;
+
+    expect([1, 2].map(countBoxes)).toEqual([1, 1]);
   });
 
   it('is built without reading the source', () => {

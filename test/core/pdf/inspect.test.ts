@@ -11,6 +11,7 @@ import {
   createMemorySource,
   createNonPdfFile,
   createPdf,
+  createRepeatedPagePdf,
   createScanPdf,
   createSignedPdf,
 } from '@/test/fixtures/pdfs';
@@ -45,7 +46,7 @@ describe.each([
   ['a truncated update', 'damaged', appendRevision(createPdf(), { 4: '(new)' }).slice(0, -60)],
   ['no pages', 'damaged', createPdf({ pageCount: 0 })],
   ['a missing page object', 'damaged', createPdf({ objects: { 22: 'null' } })],
-  ['a repeated page', 'damaged', toBytes(toText(createPdf()).replace('R 22 0 R]', 'R 20 0 R]'))],
+  ['a repeated page after a signature', 'damaged', createRepeatedPagePdf(createSignedPdf)],
   ['a missing catalog', 'damaged', createPdf({ trailer: '/Root 9 0 R' })],
   [
     'wrong offsets in two revisions',
@@ -53,7 +54,8 @@ describe.each([
     shiftOffsets(appendRevision(createPdf(), { 4: '1' })),
   ],
   ['wrong offsets and object streams', 'damaged', shiftOffsets(createPdf({ xref: 'hybrid' }))],
-  ['wrong offsets of too many objects', 'damaged', shiftOffsets(createPdf({ pageCount: 500 }))],
+  ['a needed number with an exponent', 'damaged', createPdf({ pageEntries: '/Rotate 9e1' })],
+  ['mismatched brackets', 'damaged', createPdf({ pageEntries: '/A [<< /B 1 ] >>' })],
   ['wrong offsets and encryption', 'protected', shiftOffsets(createEncryptedPdf())],
 ])('%s', (_, expectedCode, file) => {
   it(`is refused as ${expectedCode} by inspection`, () => {
@@ -102,7 +104,7 @@ describe('inspectPdf', () => {
     expect(inspectFile(file).signatureCount).toBe(1);
   });
 
-  it('accepts a signed lock that names only fields', () => {
+  it('accepts a signed lock without a permission level', () => {
     const file = createSignedPdf({ fieldEntries: '/Lock << /Action /All >>' });
 
     expect(inspectFile(file).signatureCount).toBe(1);
@@ -142,9 +144,15 @@ describe('readPageLayout', () => {
   });
 
   it('skips a malformed annotation', () => {
-    const file = createPdf({ pageEntries: '/Annots [4 0 R]', objects: { 4: '<< /Rect [NaN] >>' } });
+    const file = createPdf({ pageEntries: '/Annots [4 0 R]', objects: { 4: '<< /Rect ] >>' } });
 
     expect(readBoxes(file)).toEqual([]);
+  });
+
+  it('reads a key that has escapes', () => {
+    const file = createPdf({ pageEntries: '/R#6ftate 90' });
+
+    expect(readPageLayout(createMemorySource(file), 1).width).toBe(842);
   });
 
   it.each([

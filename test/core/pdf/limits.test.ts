@@ -97,10 +97,24 @@ it.each([
     () => createPdf({ catalogEntries: `/A <${'0'.repeat(5 * MIB)}>` }),
     /exceeds 4194304 bytes/,
   ],
-  ['a name of 1 MiB', () => createPdf({ catalogEntries: `/${'A'.repeat(MIB)} 1` }), /parse steps/],
   [
-    '500,000 values',
-    () => createPdf({ catalogEntries: `/A [${'3 0 R '.repeat(500_000)}]` }),
+    'a needed name of 1 MiB',
+    () => createPdf({ pageEntries: `/Type /${'A'.repeat(MIB)}` }),
+    /Invalid name or number/,
+  ],
+  [
+    '1,200,000 brackets',
+    () => createPdf({ catalogEntries: `/A [${'[]'.repeat(600_000)}]` }),
+    /tokenCount/,
+  ],
+  [
+    '1,200,000 comments',
+    () => createPdf({ catalogEntries: '%\n'.repeat(1_200_000) }),
+    /tokenCount/,
+  ],
+  [
+    '200,000 fields',
+    () => createPdf({ catalogEntries: `/AcroForm << /Fields [${'null '.repeat(200_000)}] >>` }),
     /valueCount/,
   ],
 ])('refuses %s as damaged', (_, createFile, expectedMessage) => {
