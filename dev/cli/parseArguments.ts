@@ -70,9 +70,16 @@ function parsePlacement(page: PageSelector, corner?: string, point?: string): Pl
   return { ...box, mode: 'tap', x: Number(x), y: Number(y) };
 }
 
+/** parseArgs takes a value that starts with a dash only in the form "--point=-1,2". */
+function joinNegativePoint(args: string[]): string[] {
+  const index = args.indexOf('--point');
+  const value = args[index + 1] ?? '';
+  return index >= 0 && /^-\d/.test(value) ? args.toSpliced(index, 2, `--point=${value}`) : args;
+}
+
 function splitArguments(args: string[]) {
   try {
-    return parseArgs({ args, options: OPTIONS, allowPositionals: true });
+    return parseArgs({ args: joinNegativePoint(args), options: OPTIONS, allowPositionals: true });
   } catch (error) {
     throw new UsageError((error as Error).message);
   }

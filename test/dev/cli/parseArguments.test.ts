@@ -16,6 +16,7 @@ describe('parseArguments', () => {
   it.each([
     [['--corner', 'tl', '--page', 'first'], { mode: 'corner', corner: 'TL', page: 'first' }],
     [['--page=12'], { mode: 'corner', corner: 'BR', page: 12 }],
+    [['--point', '-5,-8'], { mode: 'tap', x: -5, y: -8, page: 'last' }],
     [['--point', '300.5, 420'], { mode: 'tap', x: 300.5, y: 420, page: 'last' }],
   ])('reads the placement %j', (args, placement) => {
     expect(parseArguments([...args, ...REQUIRED_ARGUMENTS])?.placement).toEqual({
