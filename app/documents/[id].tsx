@@ -1,20 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
 import { DeleteSheet } from '@/components/common/DeleteSheet';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { SheetHost } from '@/components/common/SheetHost';
+import { DocumentActions } from '@/components/document/DocumentActions';
 import { DocumentDetails } from '@/components/document/DocumentDetails';
 import { goBack } from '@/hooks/navigation';
 import { useDeleteHistoryEntry, useHistory } from '@/hooks/useHistory';
-import { useSharing } from '@/hooks/useSharing';
 import { useToast } from '@/providers/ToastProvider';
 import { getOutputFileName } from '@/services/historyEntries';
 
@@ -23,7 +22,6 @@ export default function DocumentRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const history = useHistory();
   const deleteEntry = useDeleteHistoryEntry();
-  const { shareDocuments, openDocument } = useSharing();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -52,17 +50,7 @@ export default function DocumentRoute() {
     <Button variant="secondary" label={t('common.delete')} onPress={() => setIsConfirming(true)} />
   );
   const footer = fileName ? (
-    <>
-      <Button icon={Share} label={t('common.share')} onPress={() => shareDocuments([fileName])} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('common.open')}
-          onPress={() => openDocument(fileName)}
-        />
-        {deleteButton}
-      </ButtonRow>
-    </>
+    <DocumentActions outputFileName={fileName}>{deleteButton}</DocumentActions>
   ) : (
     deleteButton
   );

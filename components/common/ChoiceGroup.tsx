@@ -9,7 +9,7 @@ const MIN_LABEL_CHOICE_WIDTH = 84;
 export interface Choice<Value> {
   value: Value;
   label: string;
-  /** Draws a picture in place of the label. */
+  /** Renders an icon instead of the label. */
   renderIcon?(tone: Tone): ReactNode;
 }
 

@@ -4,7 +4,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
 
-/** A soft accent light, centred behind its siblings. */
+/** A radial accent gradient, centred behind its siblings. */
 export function Glow({ size, opacity }: { size: number; opacity: number }) {
   const gradientId = useId();
 

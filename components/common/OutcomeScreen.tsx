@@ -27,7 +27,7 @@ export interface OutcomeScreenProps {
   children?: ReactNode;
 }
 
-/** The end of an operation: a ring, a verdict, its details and the next actions. */
+/** The end of an operation: an icon, the outcome, its details and the next actions. */
 export function OutcomeScreen(props: OutcomeScreenProps) {
   const { icon, tone, title, message, header, footer, children } = props;
   const isCompact = useIsCompact();

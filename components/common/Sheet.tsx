@@ -22,7 +22,10 @@ interface SheetProps {
   /** Called by the system's back actions, and by a swipe or backdrop press if `isDismissible`. */
   onClose(): void;
   isDismissible?: boolean;
-  /** Skips the fade-out, whose native views would outlive the screenshot block. */
+  /**
+   * Skips the fade-out, whose native views would outlive the screenshot block. Also limits dragging
+   * to the handle, because a drag cancels a key press and would drop a digit.
+   */
   hasSecret?: boolean;
   children: ReactNode;
 }
@@ -47,6 +50,7 @@ export function Sheet({ onClose, isDismissible = true, hasSecret = false, childr
         backdropComponent={isDismissible ? DismissingBackdrop : Backdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        enableContentPanningGesture={isDismissible && !hasSecret}
         enableOverDrag={false}
         enablePanDownToClose={isDismissible}
         keyboardBlurBehavior="restore"

@@ -9,7 +9,7 @@ import { useHistory } from '@/hooks/useHistory';
 
 const SKELETON_TITLE_WIDTHS = [180, 130, 160];
 
-/** Stands in for the rows of Home while they load, fail to load, or do not exist. */
+/** Replaces the rows of Home while they load, fail to load, or do not exist. */
 export function HistoryPlaceholder() {
   const { t } = useTranslation();
   const { status, refetch } = useHistory();

@@ -9,18 +9,24 @@ const SIDE_MARGIN = 20;
 
 /** Dims the live view around a centred, card-shaped cut-out. */
 export function CardGuide() {
-  const [area, setArea] = useState<Size>({ width: 2 * SIDE_MARGIN, height: 0 });
-  const width = area.width - 2 * SIDE_MARGIN;
+  const [containerSize, setContainerSize] = useState<Size>({ width: 2 * SIDE_MARGIN, height: 0 });
+  const width = containerSize.width - 2 * SIDE_MARGIN;
   const height = width / CARD_ASPECT_RATIO;
-  const cutOut = { x: SIDE_MARGIN, y: (area.height - height) / 2, width, height, rx: RADII.note };
+  const cutOut = {
+    x: SIDE_MARGIN,
+    y: (containerSize.height - height) / 2,
+    width,
+    height,
+    rx: RADII.note,
+  };
 
   return (
     <View
       aria-hidden
       className="absolute inset-0"
-      onLayout={(event) => setArea(event.nativeEvent.layout)}
+      onLayout={(event) => setContainerSize(event.nativeEvent.layout)}
     >
-      <Svg width={area.width} height={area.height}>
+      <Svg width={containerSize.width} height={containerSize.height}>
         <Defs>
           <Mask id="cardCutOut">
             <Rect width="100%" height="100%" fill={COLORS.foreground} />

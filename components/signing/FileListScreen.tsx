@@ -25,7 +25,6 @@ export function FileListScreen({ selection, onContinue }: FileListScreenProps) {
   const { t, i18n } = useTranslation();
   const { entries, excessFileNames, readyFiles, isInspecting } = selection;
   const pickMore = usePickPdfs('batch', selection.addFiles);
-  const max = MAX_BATCH_FILE_COUNT;
 
   function getDetail(entry: SelectedFile) {
     if (entry.status === 'inspecting') return t('batch.inspecting');
@@ -35,7 +34,7 @@ export function FileListScreen({ selection, onContinue }: FileListScreenProps) {
 
   const footer = (
     <>
-      {entries.length < max && (
+      {entries.length < MAX_BATCH_FILE_COUNT && (
         <Button
           variant="secondary"
           icon={Plus}
@@ -60,13 +59,16 @@ export function FileListScreen({ selection, onContinue }: FileListScreenProps) {
         subtitle={
           readyFiles.length > 0
             ? t('batch.readyCount', { count: readyFiles.length })
-            : t('batch.subtitle', { max })
+            : t('batch.subtitle', { max: MAX_BATCH_FILE_COUNT })
         }
       />
       {excessFileNames.length > 0 && (
         <Note
           isWarning
-          message={t('batch.limit', { max, fileNames: excessFileNames.join(', ') })}
+          message={t('batch.limit', {
+            max: MAX_BATCH_FILE_COUNT,
+            fileNames: excessFileNames.join(', '),
+          })}
         />
       )}
       {entries.length === 0 ? (

@@ -33,13 +33,16 @@ interface PagePreviewProps extends PageProps {
 /** One page, as large as the free space allows, under the signature box. */
 export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
   const { t } = useTranslation();
-  const [area, setArea] = useState<Size>();
+  const [containerSize, setContainerSize] = useState<Size>();
   const [renderState, setRenderState] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   function renderPage() {
     const pageSize = layout.value;
-    if (!area || !pageSize) return null;
-    const fitScale = Math.min(area.width / pageSize.width, area.height / pageSize.height);
+    if (!containerSize || !pageSize) return null;
+    const fitScale = Math.min(
+      containerSize.width / pageSize.width,
+      containerSize.height / pageSize.height,
+    );
     const scaledPage = (
       <ScaledPage
         {...page}
@@ -51,7 +54,7 @@ export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
     );
     if (!isEnlarged) return scaledPage;
     return (
-      <ScrollView nestedScrollEnabled style={area}>
+      <ScrollView nestedScrollEnabled style={containerSize}>
         <ScrollView horizontal>{scaledPage}</ScrollView>
       </ScrollView>
     );
@@ -62,7 +65,7 @@ export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
     <View
       className="min-h-[150px] grow"
       onLayout={({ nativeEvent }) =>
-        setArea({ width: nativeEvent.layout.width, height: nativeEvent.layout.height })
+        setContainerSize({ width: nativeEvent.layout.width, height: nativeEvent.layout.height })
       }
     >
       <View className="absolute inset-0 items-center justify-center">
