@@ -5,9 +5,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsCompact } from '@/hooks/useIsCompact';
-
-import { Icon, IconDisc } from './Icon';
+import { Icon, RowIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,10 +27,9 @@ interface FileRowProps {
 
 export function FileRow({ fileName, detail, state, accessory, onPress }: FileRowProps) {
   const { icon, iconColor, detailTone } = STATES[state];
-  const FileIcon = useIsCompact() ? Icon : IconDisc;
   const content = (
     <>
-      <FileIcon icon={icon} color={iconColor} />
+      <RowIcon icon={icon} color={iconColor} />
       <View accessible={!onPress} className="flex-1">
         <Text variant="rowTitle" numberOfLines={2}>
           {fileName}

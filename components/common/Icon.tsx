@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 interface IconProps {
   icon: LucideIcon;
@@ -26,4 +27,9 @@ export function IconDisc({ icon, color }: Pick<IconProps, 'icon' | 'color'>) {
       <Icon icon={icon} color={color} size={22} />
     </View>
   );
+}
+
+/** The leading icon of a row. A compact layout drops the disc, and gives its width to the text. */
+export function RowIcon(props: Pick<IconProps, 'icon' | 'color'>) {
+  return useIsCompact() ? <Icon {...props} /> : <IconDisc {...props} />;
 }

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
-import { Icon, IconDisc } from './Icon';
+import { Icon, RowIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +29,7 @@ export function OptionCard({
 
   return (
     <Touchable className="flex-row items-center gap-3.5 rounded-card bg-surface p-4" {...props}>
-      <IconDisc icon={icon} color={tone} />
+      <RowIcon icon={icon} color={tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="option" tone={tone}>
           {title}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
-import { IconDisc } from './Icon';
+import { RowIcon } from './Icon';
 import { Text } from './Text';
 
 /** A rounded surface with a divider between each two children. */
@@ -54,7 +54,7 @@ interface TopicRowProps {
 export function TopicRow({ icon, iconColor = 'accent', title, message }: TopicRowProps) {
   return (
     <View accessible className="flex-row gap-3.5 py-4">
-      <IconDisc icon={icon} color={iconColor} />
+      <RowIcon icon={icon} color={iconColor} />
       <View className="flex-1 gap-1">
         <Text variant="rowTitle">{title}</Text>
         <Text variant="subtitle" tone="secondary">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceGroup } from '@/components/common/ChoiceGroup';
-import { IconDisc } from '@/components/common/Icon';
+import { RowIcon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { type Language, LANGUAGES } from '@/constants/languages';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -21,7 +21,7 @@ export function LanguageOption() {
   return (
     <View className="gap-3 rounded-card bg-surface p-4">
       <View className="flex-row items-center gap-3.5">
-        <IconDisc icon={Languages} />
+        <RowIcon icon={Languages} />
         <Text variant="option">{t('settings.language')}</Text>
       </View>
       <ChoiceGroup

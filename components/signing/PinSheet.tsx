@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Badge } from '@/components/common/Badge';
 import { Button, TextButton } from '@/components/common/Button';

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CAN_LENGTH } from '@/constants/limits';
 import type { AccessKey } from '@/core/card/types';

@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CAN_LENGTH } from '@/constants/limits';
 import type { PlatformServices, SecureStore } from '@/services/interfaces';

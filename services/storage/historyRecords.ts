@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CORNERS } from '@/core/pdf/types';
 import type { KeyValueStore, PlatformServices } from '@/services/interfaces';

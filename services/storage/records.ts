@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { toAppError } from '@/core/errors';
 import type { SecureStore } from '@/services/interfaces';

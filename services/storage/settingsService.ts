@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { LANGUAGES, type Language } from '@/constants/languages';
 import { DEFAULT_LOCK_TIMEOUT_SEC } from '@/constants/limits';

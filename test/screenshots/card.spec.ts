@@ -1,4 +1,5 @@
 import { CARD_DISCOVERY_TIMEOUT_MS } from '@/constants/limits';
+import { FORCED_ERROR_CODES } from '@/dev/preview/simulator/forcedErrors';
 import { TEST_CREDENTIALS } from '@/dev/testCredentials';
 
 import { test } from './fixtures';
@@ -80,6 +81,31 @@ test.describe('with card access data', () => {
     await capture('error-pukBlocked', 'errors.pukBlocked.title');
   });
 
+  test('a wrong PUK', async ({ capture, user }) => {
+    await user.press('card.unblockPin.title');
+    await user.updatePin('card.unblockPin.secret', '00000000');
+    await capture('error-wrongPuk', 'errors.wrongPuk.message');
+  });
+
+  test('the last activation try', async ({ capture, simulator, user }) => {
+    await simulator.setState({ Certificate: 'notActivated', 'PIN tries': 1 });
+    await user.press('card.activate.title');
+    await user.updatePin('card.activate.secret', 'wrong-code');
+    await capture('error-lastActivationTry', 'errors.lastActivationTry.title');
+    await user.press('failure.actions.confirmLastTry');
+    await user.updatePin('card.activate.secret', 'wrong-code');
+    await capture('error-activationBlocked', 'errors.activationBlocked.title');
+  });
+
+  test('forced errors', async ({ capture, page, simulator, user }) => {
+    for (const code of FORCED_ERROR_CODES) {
+      await simulator.setState({ 'Next tap fails with': code });
+      await user.press('card.status.title');
+      await capture(`error-${code}`, `errors.${code}.message`);
+      await page.goto('/card');
+    }
+  });
+
   test('no card', async ({ capture, page, user }) => {
     await page.clock.install();
     await user.press('card.status.title');
@@ -108,4 +134,14 @@ test('wrong card access data', async ({ capture, user }) => {
   await user.press('card.status.title');
   await user.presentCard();
   await capture('error-accessMismatch', 'errors.accessMismatch.title');
+});
+
+test('a card that takes only the CAN', async ({ capture, simulator, user }) => {
+  await simulator.setState({ Variant: 'CAN only' });
+  await user.press('card.title');
+  await user.press('card.status.title');
+  await user.press('access.scan');
+  await user.press('common.confirm');
+  await user.presentCard();
+  await capture('error-canRequired', 'errors.canRequired.title');
 });

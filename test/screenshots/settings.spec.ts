@@ -17,6 +17,8 @@ test('manual card access', async ({ capture, user }) => {
   await user.fill('access.mrz', 'IDMNET123456780<<<<<<<<<<<<<<<');
   await user.press('common.save');
   await capture('access-mrz-invalid', 'validation.notFound');
+  await user.press('common.back');
+  await capture('access-discard', 'access.discardTitle');
 });
 
 test('the scanner', async ({ capture, simulator, user }) => {
@@ -75,4 +77,26 @@ test('damaged history', async ({ app, capture, page, user }) => {
   await user.press('common.back');
   await app.getByRole('button', { name: /Izjava/ }).click();
   await capture('document-unreadable', 'document.unreadableMessage');
+});
+
+test('loading history', async ({ capture, page, user }) => {
+  await user.waitForHeading('home.title');
+  // A request for a history record never completes.
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      return String(key).startsWith('history/') ? ({} as IDBRequest) : get.call(this, key);
+    };
+  });
+  await seedHistory(page, [{ name: 'Punomoćje' }]);
+  await capture('home-loading', 'home.recent');
+});
+
+test('the privacy cover', async ({ capture, page, user }) => {
+  await user.waitForHeading('home.title');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await capture('privacy-cover');
 });

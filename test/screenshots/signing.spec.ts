@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { expect } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 
 import { MAX_FILE_SIZE_BYTES } from '@/constants/limits';
 import { toInputFile } from '@/test/e2e/support/user';
@@ -167,4 +167,16 @@ test('full storage', async ({ capture, simulator, user }) => {
   await user.typePin('123456');
   await user.press('pin.submit');
   await capture('error-writeFailed', 'errors.writeFailed.title');
+});
+
+test('a page that loads slowly, then fails', async ({ capture, page, user }) => {
+  const rendererRequest = new Promise<Route>(
+    (resolve) => void page.route('**/pdf.worker*', resolve),
+  );
+  await page.reload();
+  await user.pickFiles('home.sign');
+  await capture('placement-loading', 'placement.first');
+  await page.route('**/pdf.worker*', (route) => route.abort());
+  await (await rendererRequest).abort();
+  await capture('placement-failed', 'placement.previewFailed');
 });

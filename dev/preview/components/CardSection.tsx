@@ -2,6 +2,7 @@ import { DEFAULT_VARIANT } from '@/test/fakes/card/types';
 
 import { card, cardSettings, readerState } from '../simulator/card';
 import { CARD_VARIANTS } from '../simulator/cardVariants';
+import { FORCED_ERROR_CODES } from '../simulator/forcedErrors';
 import { useStore } from '../simulator/store';
 import { Section, SelectField } from './fields';
 
@@ -17,7 +18,7 @@ function createCountOptions(maxCount: number, zeroLabel: string) {
 export function CardSection() {
   const state = useStore(card);
   const { variantName } = useStore(cardSettings);
-  const { removalSignatureCount } = useStore(readerState);
+  const { removalSignatureCount, forcedErrorCode } = useStore(readerState);
 
   return (
     <Section title="Card">
@@ -65,6 +66,12 @@ export function CardSection() {
         value={removalSignatureCount}
         options={createCountOptions(MAX_REMOVAL_SIGNATURE_COUNT, 'Never')}
         onChange={(count) => readerState.update({ removalSignatureCount: count })}
+      />
+      <SelectField
+        label="Next tap fails with"
+        value={forcedErrorCode}
+        options={[['none', 'Nothing'], ...FORCED_ERROR_CODES.map((code) => [code, code] as const)]}
+        onChange={(code) => readerState.update({ forcedErrorCode: code })}
       />
     </Section>
   );

@@ -1,4 +1,5 @@
 import type { CardTransport } from '@/core/card/CardTransport';
+import { AppError, type ErrorCode } from '@/core/errors';
 import { DEFAULT_VARIANT } from '@/test/fakes/card/types';
 import { FakeCard, type FakeCardState } from '@/test/fakes/FakeCard';
 
@@ -13,10 +14,18 @@ export const cardSettings = createPersistentStore<{ variantName: string; state?:
   { variantName: 'Standard' },
 );
 
-export const readerState = createStore({
-  isPolling: false,
+interface ReaderState {
+  isPolling: boolean;
   /** The card leaves the field once, after this many signatures of one tap; 0 is never. */
+  removalSignatureCount: number;
+  /** The next tap ends with this error, without reaching the card. */
+  forcedErrorCode: ErrorCode | 'none';
+}
+
+export const readerState = createStore<ReaderState>({
+  isPolling: false,
   removalSignatureCount: 0,
+  forcedErrorCode: 'none',
 });
 
 export const card = new FakeCard({
@@ -35,6 +44,12 @@ let initialSignatureCount: number | undefined;
 /** The card's own transport, plus the panel's settings and a holder who ends each tap. */
 export const cardTransport: CardTransport = {
   async connect() {
+    const { forcedErrorCode } = readerState.getState();
+    if (forcedErrorCode !== 'none') {
+      readerState.update({ forcedErrorCode: 'none' });
+      throw new AppError(forcedErrorCode, 'The simulator forced this error');
+    }
+
     card.setVariant({ ...DEFAULT_VARIANT, ...CARD_VARIANTS[cardSettings.getState().variantName] });
     readerState.update({ isPolling: true });
     await card.connect().finally(() => readerState.update({ isPolling: false }));
