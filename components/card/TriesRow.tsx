@@ -30,8 +30,8 @@ export function TriesRow({ label, counter }: { label: string; counter?: TryCount
   );
   return (
     <DetailRow
-      label={label}
-      value={triesLeft === maxTries ? joinDetails(t('card.status.ok'), tries) : tries}
+      label={triesLeft === maxTries ? joinDetails(label, t('card.status.ok')) : label}
+      value={tries}
       accessory={bars}
     />
   );

@@ -70,7 +70,11 @@ export function PagePreview({ layout, isEnlarged, ...page }: PagePreviewProps) {
     >
       <View className="absolute inset-0 items-center justify-center">
         {hasFailed ? (
-          <EmptyState icon={FileX} title={t('placement.previewFailed')} />
+          <EmptyState
+            icon={FileX}
+            title={t('placement.previewFailed')}
+            message={t('placement.previewFailedMessage')}
+          />
         ) : (
           renderPage()
         )}

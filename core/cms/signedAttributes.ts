@@ -10,6 +10,11 @@ function encodeAttribute(type: string, value: asn1js.BaseBlock): Uint8Array {
   return encodeBlock(new pkijs.Attribute({ type, values: [value] }).toSchema());
 }
 
+const CONTENT_TYPE_ATTRIBUTE = encodeAttribute(
+  OID.contentType,
+  new asn1js.ObjectIdentifier({ value: pkijs.id_ContentType_Data }),
+);
+
 /**
  * SigningCertificateV2 of RFC 5035 §3. DER omits hashAlgorithm, whose default is SHA-256, and
  * ETSI EN 319 122-1 §6.3 advises against issuerSerial.
@@ -25,9 +30,8 @@ function createSigningCertificateV2(certificate: Certificate): asn1js.Sequence {
  * signing-time attribute: the time goes in the signature dictionary (ETSI EN 319 142-1 §6.3).
  */
 export function createSignedAttributesEncoder(certificate: Certificate) {
-  const dataType = new asn1js.ObjectIdentifier({ value: pkijs.id_ContentType_Data });
   const constantAttributes = [
-    encodeAttribute(OID.contentType, dataType),
+    CONTENT_TYPE_ATTRIBUTE,
     encodeAttribute(OID.signingCertificateV2, createSigningCertificateV2(certificate)),
   ];
 

@@ -23,6 +23,19 @@ const SIGNED_ATTRIBUTES_TAG = 0xa0;
 /** Two INTEGERs with a 2-byte header and a sign byte each, in a SEQUENCE with a 3-byte header. */
 const MAX_ECDSA_DER_OVERHEAD = 9;
 
+// These depend on no signer, so they are encoded at import rather than while the card is held.
+const CONTENT_TYPE = encodeBlock(
+  new asn1js.ObjectIdentifier({ value: pkijs.id_ContentType_SignedData }),
+);
+const VERSION = encodeBlock(new asn1js.Integer({ value: 1 }));
+const DIGEST_ALGORITHM = encodeBlock(
+  new pkijs.AlgorithmIdentifier({ algorithmId: OID.sha256 }).toSchema(),
+);
+const DETACHED_CONTENT = encodeBlock(
+  new pkijs.EncapsulatedContentInfo({ eContentType: pkijs.id_ContentType_Data }).toSchema(),
+);
+const DIGEST_ALGORITHMS = encodeConstructed(SET, [DIGEST_ALGORITHM]);
+
 function getMaxSignatureLength(publicKey: PublicKey): number {
   if (publicKey.type === 'rsa') return publicKey.modulusLength;
   // r and s together are no longer than the two coordinates of the uncompressed point.
@@ -45,17 +58,6 @@ function encodeIssuerAndSerialNumber({ issuerDer, serialNumber }: Certificate): 
 
 /** `chain` holds the issuer certificates to embed beside `certificate`, and may be empty. */
 export function createCmsEncoder(certificate: Certificate, chain: Certificate[]): CmsEncoder {
-  const contentType = encodeBlock(
-    new asn1js.ObjectIdentifier({ value: pkijs.id_ContentType_SignedData }),
-  );
-  const version = encodeBlock(new asn1js.Integer({ value: 1 }));
-  const digestAlgorithm = encodeBlock(
-    new pkijs.AlgorithmIdentifier({ algorithmId: OID.sha256 }).toSchema(),
-  );
-  const detachedContent = encodeBlock(
-    new pkijs.EncapsulatedContentInfo({ eContentType: pkijs.id_ContentType_Data }).toSchema(),
-  );
-  const digestAlgorithms = encodeConstructed(SET, [digestAlgorithm]);
   const certificates = encodeConstructed(
     CONTEXT_0,
     sortSetOf([certificate, ...chain].map(({ der }) => der)),
@@ -66,21 +68,21 @@ export function createCmsEncoder(certificate: Certificate, chain: Certificate[])
   // RFC 5652 §3, §5.1 and §5.3
   function encodeContentInfo(signedAttributes: Uint8Array, signature: Uint8Array): Uint8Array {
     const signerInfo = encodeConstructed(SEQUENCE, [
-      version,
+      VERSION,
       signerIdentifier,
-      digestAlgorithm,
+      DIGEST_ALGORITHM,
       signedAttributes.slice().fill(SIGNED_ATTRIBUTES_TAG, 0, 1),
       signatureAlgorithm,
       encodeBlock(new asn1js.OctetString({ valueHex: signature })),
     ]);
     const signedData = encodeConstructed(SEQUENCE, [
-      version,
-      digestAlgorithms,
-      detachedContent,
+      VERSION,
+      DIGEST_ALGORITHMS,
+      DETACHED_CONTENT,
       certificates,
       encodeConstructed(SET, [signerInfo]),
     ]);
-    return encodeConstructed(SEQUENCE, [contentType, encodeConstructed(CONTEXT_0, [signedData])]);
+    return encodeConstructed(SEQUENCE, [CONTENT_TYPE, encodeConstructed(CONTEXT_0, [signedData])]);
   }
 
   const encodeSignedAttributes = createSignedAttributesEncoder(certificate);

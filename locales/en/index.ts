@@ -131,6 +131,7 @@ export const en = {
     boxOnPage: 'Signature is on page {{pageNumber}}',
     tapHint: 'Tap the page to move the box',
     previewFailed: 'This page cannot be shown',
+    previewFailedMessage: 'Check the document in another app before you sign it.',
     existingSignatures_one: 'Already has {{count}} signature, which stays intact.',
     existingSignatures_other: 'Already has {{count}} signatures, which stay intact.',
     overlap: 'The box would cover an existing signature in {{fileName}}. Choose another spot.',
