@@ -53,7 +53,7 @@ export const CARD_ERROR_CODES = [
   'invalidSignature',
 ] as const;
 
-export const SYSTEM_ERROR_CODES = ['readFailed', 'writeFailed', 'unexpected'] as const;
+const SYSTEM_ERROR_CODES = ['readFailed', 'writeFailed', 'unexpected'] as const;
 
 export const ERROR_CODES = [...PDF_ERROR_CODES, ...CARD_ERROR_CODES, ...SYSTEM_ERROR_CODES];
 

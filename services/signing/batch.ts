@@ -7,10 +7,10 @@ import type { HistoryService } from '@/services/storage/types';
 
 import type { RunWithSigner } from './cardSigner';
 import { deleteTemporaryFile } from './fileAccess';
-import { createYielder } from './hashSource';
 import { createPendingSignature, saveSignature, type PendingSignature } from './pendingSignature';
 import { prepareFile, type PreparedFile } from './prepareFile';
 import type { BatchResult, InspectedFile, PreparedBatch, SignJob, SignRequest } from './types';
+import { createYielder } from './yielding';
 
 export type BatchDependencies = Pick<PlatformServices, 'files' | 'cryptography' | 'clock'> & {
   history: HistoryService;

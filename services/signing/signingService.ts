@@ -5,6 +5,7 @@ import { createBatch, type BatchDependencies } from './batch';
 import { createCardSignerRunner } from './cardSigner';
 import { readFile } from './fileAccess';
 import type { SigningService } from './types';
+import { yieldToEventLoop } from './yielding';
 
 type Dependencies = Omit<BatchDependencies, 'runWithSigner'> & { connector: CardConnector };
 
@@ -13,7 +14,11 @@ export function createSigningService({ connector, ...services }: Dependencies): 
   const dependencies = { ...services, runWithSigner: createCardSignerRunner(connector, clock) };
 
   return {
-    inspectFile: async (file) => ({ ...file, ...(await readFile(files, file.uri, inspectPdf)) }),
+    async inspectFile(file) {
+      // Inspection is synchronous, so the screen first gets a turn to draw its loading state.
+      await yieldToEventLoop();
+      return { ...file, ...(await readFile(files, file.uri, inspectPdf)) };
+    },
     readPageLayout: (file, pageNumber) =>
       readFile(files, file.uri, (source) => readPageLayout(source, pageNumber)),
     prepareBatch: (batchFiles, placement) => createBatch(dependencies, batchFiles, placement),
