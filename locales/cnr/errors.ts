@@ -8,7 +8,7 @@ export const errors = {
     message: 'Zatražite od pošiljaoca kopiju bez lozinke i ograničenja izmjena.',
   },
   tooLarge: {
-    title: 'Ovaj PDF je veći od {{maxFileSizeMib}} MB',
+    title: 'Ovaj PDF je veći od {{maxFileSizeMib}}\u00a0MB',
     message: 'Smanjite ga ili ga skenirajte u nižoj rezoluciji, pa ga izaberite ponovo.',
   },
   certified: {

@@ -9,7 +9,7 @@ export const errors = {
     message: 'Ask the sender for a copy without a password or editing restrictions.',
   },
   tooLarge: {
-    title: 'This PDF is larger than {{maxFileSizeMib}} MB',
+    title: 'This PDF is larger than {{maxFileSizeMib}}\u00a0MB',
     message: 'Compress it or scan it at a lower resolution, then choose it again.',
   },
   certified: {

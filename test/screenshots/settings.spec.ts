@@ -100,3 +100,22 @@ test('the privacy cover', async ({ capture, page, user }) => {
   });
   await capture('privacy-cover');
 });
+
+test('history that fails to load', async ({ capture, page, user }) => {
+  await user.waitForHeading('home.title');
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (String(key).startsWith('history/')) throw new Error(`Cannot read ${String(key)}`);
+      return get.call(this, key);
+    };
+  });
+  await seedHistory(page, [{ name: 'Punomoćje' }]);
+  await capture('home-load-failed', 'home.loadFailedTitle');
+});
+
+test('a deleted document', async ({ app, capture, page }) => {
+  await app.waitFor();
+  await page.goto('/documents/deleted');
+  await capture('document-not-found', 'document.notFound');
+});

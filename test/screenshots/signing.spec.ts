@@ -180,3 +180,14 @@ test('a page that loads slowly, then fails', async ({ capture, page, user }) => 
   await (await rendererRequest).abort();
   await capture('placement-failed', 'placement.previewFailed');
 });
+
+test('files that are being inspected', async ({ app, capture, page, simulator, user }) => {
+  await user.waitForHeading('home.title');
+  // Inspection starts after a timer, so a paused clock holds it.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await user.press('home.sign');
+  await simulator.pickFiles(toInputFile('Aneks.pdf', pdfs.createPdf()));
+  await expect(app.getByRole('progressbar')).toBeVisible();
+  await capture('placement-inspecting', 'placement.inspecting');
+});
